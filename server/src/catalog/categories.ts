@@ -1,0 +1,14 @@
+export const BOTTLE_CATEGORIES = [
+  "bourbon",
+  "rye",
+  "scotch",
+  "irish",
+  "tequila",
+  "mezcal",
+  "rum",
+  "gin",
+  "vodka",
+  "other",
+] as const;
+
+export type BottleCategory = (typeof BOTTLE_CATEGORIES)[number];
