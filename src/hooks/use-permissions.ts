@@ -1,0 +1,66 @@
+import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useCallback } from "react";
+import { Linking } from "react-native";
+
+import type { LocationPermissionStatus } from "@/adapters/location";
+import type { PermissionAdapter, PermissionStatus } from "@/adapters/permission";
+import { useAdapters } from "@/contexts/adapters-context";
+
+interface Permission<Status> {
+  /** Undefined until the device has answered. */
+  status: Status | undefined;
+  request: () => Promise<Status>;
+  openSettings: () => Promise<void>;
+}
+
+function openSettings(): Promise<void> {
+  return Linking.openSettings();
+}
+
+function usePermission<Status extends string>(
+  name: string,
+  adapter: PermissionAdapter<Status>,
+): Permission<Status> {
+  const queryClient = useQueryClient();
+  const { data: status } = useQuery({
+    queryKey: ["device", "permission", name],
+    queryFn: () => adapter.getPermission(),
+    networkMode: "always",
+    // The user can change a permission in Settings while the app is in the background.
+    refetchOnWindowFocus: "always",
+    staleTime: 0,
+  });
+
+  const request = useCallback(async (): Promise<Status> => {
+    const queryKey = ["device", "permission", name];
+    const newStatus = await adapter.requestPermission();
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, newStatus);
+    return newStatus;
+  }, [adapter, name, queryClient]);
+
+  return { status, request, openSettings };
+}
+
+export function useCameraPermission(): Permission<PermissionStatus> {
+  return usePermission("camera", useAdapters().camera);
+}
+
+export function useLocationPermission(): Permission<LocationPermissionStatus> {
+  return usePermission("location", useAdapters().location);
+}
+
+export function useNotificationPermission(): Permission<PermissionStatus> {
+  return usePermission("notifications", useAdapters().notifications);
+}
+
+/**
+ * Returns the function to call after a hunt item is added, when the purpose of notifications is
+ * evident. It shows the system prompt only if the user has never answered it.
+ */
+export function useNotificationPrompt(): () => void {
+  const { status, request } = useNotificationPermission();
+  return useCallback(() => {
+    if (status === "undetermined") void request();
+  }, [request, status]);
+}
