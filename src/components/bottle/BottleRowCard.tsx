@@ -1,0 +1,92 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Card, type AccessibilityActionProps } from "@/components/Card";
+import { Text } from "@/components/Text";
+import { useAppTheme } from "@/hooks/use-app-theme";
+import { formatPrice } from "@/lib/format";
+import { radius, spacing } from "@/theme/tokens";
+import type { IllustratedBottle } from "./BottleIllustration";
+import { BottleThumbnail } from "./BottleThumbnail";
+
+interface BottleRowCardProps extends AccessibilityActionProps {
+  bottle: IllustratedBottle & { name: string };
+  subtitle: string;
+  priceCents?: number | null;
+  /** The last line holds `badges`, then `note`, then `status` at the right edge. */
+  badges?: ReactNode;
+  note?: string;
+  status?: ReactNode;
+  isUnread?: boolean;
+  isGone?: boolean;
+  onPress: () => void;
+  onLongPress?: () => void;
+  /** Defaults to the card's text. */
+  accessibilityLabel?: string;
+}
+
+export function BottleRowCard({
+  bottle,
+  subtitle,
+  priceCents = null,
+  badges,
+  note,
+  status,
+  isUnread = false,
+  isGone = false,
+  accessibilityLabel,
+  ...pressProps
+}: BottleRowCardProps): ReactNode {
+  const { colors } = useAppTheme();
+  const price = priceCents === null ? null : formatPrice(priceCents);
+  const color = isGone ? "onSurfaceVariant" : "onSurface";
+  const labelParts = [isUnread && "Unread", bottle.name, price, subtitle, isGone && "Gone", note];
+
+  return (
+    <Card
+      {...pressProps}
+      accessibilityLabel={accessibilityLabel ?? labelParts.filter(Boolean).join(", ")}
+      style={styles.card}
+    >
+      <View style={isGone && styles.goneThumbnail}>
+        <BottleThumbnail bottle={bottle} />
+      </View>
+      <View style={styles.body}>
+        <View style={styles.titleLine}>
+          {isUnread && <View style={[styles.unreadDot, { backgroundColor: colors.accent }]} />}
+          <Text variant="titleMedium" color={color} style={styles.name}>
+            {bottle.name}
+          </Text>
+          {price !== null && (
+            <Text variant="price" color={color} style={isGone && styles.gonePrice}>
+              {price}
+            </Text>
+          )}
+        </View>
+        <Text variant="bodySmall">{subtitle}</Text>
+        <View style={styles.badgeLine}>
+          {badges}
+          {note ? <Text variant="bodySmall">{note}</Text> : null}
+          {status ? <View style={styles.status}>{status}</View> : null}
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.md },
+  body: { flex: 1, gap: 2 },
+  titleLine: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
+  name: { flex: 1 },
+  unreadDot: { width: 8, height: 8, marginTop: 7, borderRadius: radius.full },
+  badgeLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: 6,
+    paddingTop: spacing.xs,
+  },
+  status: { marginLeft: "auto" },
+  goneThumbnail: { opacity: 0.5 },
+  gonePrice: { textDecorationLine: "line-through" },
+});
