@@ -9,6 +9,7 @@ import type { MapViewProps } from "./map-view";
 import type { NotificationsAdapter } from "./notifications";
 import type { PhotoFilesAdapter } from "./photo-files";
 import type { SecureStoreAdapter } from "./secure-store";
+import type { SettingsAdapter } from "./settings";
 import type { ToastAdapter } from "./toast";
 
 /** Everything that needs a phone. The entry point supplies the implementations. */
@@ -23,5 +24,6 @@ export interface Adapters {
   notifications: NotificationsAdapter;
   photoFiles: PhotoFilesAdapter;
   secureStore: SecureStoreAdapter;
+  settings: SettingsAdapter;
   toast: ToastAdapter;
 }

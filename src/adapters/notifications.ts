@@ -6,14 +6,9 @@ export interface SightingNotification {
   sightingId: string;
 }
 
-export interface PushToken {
-  platform: "ios" | "android";
-  token: string;
-}
-
 export interface NotificationsAdapter extends PermissionAdapter {
-  /** Resolves to null if the build or the device cannot receive pushes. */
-  getPushToken: () => Promise<PushToken | null>;
+  /** Resolves to `ios:APNS_TOKEN`, `android:FCM_TOKEN`, or null if pushes are unavailable. */
+  getPushToken: () => Promise<string | null>;
   show: (notification: SightingNotification) => Promise<void>;
   dismissAll: () => Promise<void>;
   /**

@@ -1,3 +1,5 @@
+export const JPEG_QUALITY = 0.8;
+
 /** React Native's FormData streams a file that is described by this object. */
 interface NativeFilePart {
   uri: string;

@@ -1,10 +1,10 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useCallback } from "react";
-import { Linking } from "react-native";
 
 import type { LocationPermissionStatus } from "@/adapters/location";
 import type { PermissionAdapter, PermissionStatus } from "@/adapters/permission";
 import { useAdapters } from "@/contexts/adapters-context";
+import { DEVICE_QUERY_SCOPE } from "@/lib/query-invalidation";
 
 interface Permission<Status> {
   /** Undefined until the device has answered. */
@@ -13,17 +13,14 @@ interface Permission<Status> {
   openSettings: () => Promise<void>;
 }
 
-function openSettings(): Promise<void> {
-  return Linking.openSettings();
-}
-
 function usePermission<Status extends string>(
   name: string,
   adapter: PermissionAdapter<Status>,
 ): Permission<Status> {
+  const { settings } = useAdapters();
   const queryClient = useQueryClient();
   const { data: status } = useQuery({
-    queryKey: ["device", "permission", name],
+    queryKey: [DEVICE_QUERY_SCOPE, "permission", name],
     queryFn: () => adapter.getPermission(),
     networkMode: "always",
     // The user can change a permission in Settings while the app is in the background.
@@ -32,14 +29,14 @@ function usePermission<Status extends string>(
   });
 
   const request = useCallback(async (): Promise<Status> => {
-    const queryKey = ["device", "permission", name];
+    const queryKey = [DEVICE_QUERY_SCOPE, "permission", name];
     const newStatus = await adapter.requestPermission();
     await queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData(queryKey, newStatus);
     return newStatus;
   }, [adapter, name, queryClient]);
 
-  return { status, request, openSettings };
+  return { status, request, openSettings: settings.open };
 }
 
 export function useCameraPermission(): Permission<PermissionStatus> {
@@ -56,11 +53,12 @@ export function useNotificationPermission(): Permission<PermissionStatus> {
 
 /**
  * Returns the function to call after a hunt item is added, when the purpose of notifications is
- * evident. It shows the system prompt only if the user has never answered it.
+ * evident.
  */
 export function useNotificationPrompt(): () => void {
   const { status, request } = useNotificationPermission();
   return useCallback(() => {
-    if (status === "undetermined") void request();
+    // Android 13 and later report "denied" before the first prompt, and allow two prompts.
+    if (status === "undetermined" || status === "denied") void request();
   }, [request, status]);
 }

@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 
 import type { Position } from "@/adapters/location";
 import { useAdapters } from "@/contexts/adapters-context";
+import { DEVICE_QUERY_SCOPE } from "@/lib/query-invalidation";
 
 import { useLocationPermission } from "./use-permissions";
 
@@ -21,7 +22,7 @@ export function usePosition(): PositionState {
   const { status } = useLocationPermission();
   const isAllowed = status === "granted" || status === "approximate";
   const { data, isLoading, refetch } = useQuery({
-    queryKey: ["device", "position", status],
+    queryKey: [DEVICE_QUERY_SCOPE, "position", status],
     queryFn: () => location.getPosition(),
     enabled: isAllowed,
     networkMode: "always",

@@ -1,0 +1,4 @@
+export interface SettingsAdapter {
+  /** Opens the app's page in the device's Settings. */
+  open: () => Promise<void>;
+}
