@@ -20,7 +20,7 @@ export function readBuildSettings(): BuildSettings {
     Constants.expoConfig?.extra,
   );
   return {
-    apiUrl,
+    apiUrl: apiUrl.replace(/\/$/, ""),
     isFirebaseConfigured: firebasePlatforms.includes(Platform.OS),
     isMapConfigured: mapPlatforms.includes(Platform.OS),
   };
