@@ -76,7 +76,9 @@ export function PagedList<Row>({
             </View>
           )}
           {isOnline &&
-            query.isRefetchError &&
+            hasContent &&
+            query.isError &&
+            !query.isFetchNextPageError &&
             renderRetryNotice("Couldn't refresh this list.", () => void query.refetch())}
           {header ? <View style={styles.block}>{header}</View> : null}
         </>

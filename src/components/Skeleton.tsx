@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import type { DimensionValue } from "react-native";
-import Animated, { useReducedMotion, type CSSAnimationProperties } from "react-native-reanimated";
+import Animated, { useReducedMotion } from "react-native-reanimated";
 import { useAppTheme } from "@/hooks/use-app-theme";
 
-const PULSE_ANIMATION: CSSAnimationProperties = {
+const PULSE_ANIMATION = {
   animationName: { to: { opacity: 0.45 } },
   animationDuration: "800ms",
   animationDirection: "alternate",
   animationIterationCount: "infinite",
-};
+} as const;
 
 interface SkeletonProps {
   width?: DimensionValue;

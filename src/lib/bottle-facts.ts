@@ -1,8 +1,10 @@
+import type { Bottle, BottleCategory } from "./api/generated";
+import { zBottleCategory } from "./api/generated/zod.gen";
 import { joinDetails } from "./format";
 
 const MILLILITERS_PER_LITER = 1000;
 
-export const CATEGORY_LABELS = {
+export const CATEGORY_LABELS: Record<BottleCategory, string> = {
   bourbon: "Bourbon",
   rye: "Rye",
   scotch: "Scotch",
@@ -15,7 +17,11 @@ export const CATEGORY_LABELS = {
   other: "Other",
 };
 
-export type BottleCategory = keyof typeof CATEGORY_LABELS;
+/** In the order of CATEGORY_LABELS: the most hunted categories first. */
+export const CATEGORY_OPTIONS = Object.entries(CATEGORY_LABELS).map(([category, label]) => ({
+  value: zBottleCategory.parse(category),
+  label,
+}));
 
 /** "750 mL", "1.75 L" */
 export function formatSize(sizeMl: number): string {
@@ -23,11 +29,7 @@ export function formatSize(sizeMl: number): string {
 }
 
 /** "Bourbon · 90 proof · 750 mL" */
-export function formatBottleFacts(bottle: {
-  category: BottleCategory;
-  proof: number | null;
-  sizeMl: number | null;
-}): string {
+export function formatBottleFacts(bottle: Pick<Bottle, "category" | "proof" | "sizeMl">): string {
   return joinDetails([
     CATEGORY_LABELS[bottle.category],
     bottle.proof !== null && `${bottle.proof} proof`,

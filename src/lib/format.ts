@@ -1,7 +1,6 @@
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { minutesInDay, minutesInHour } from "date-fns/constants";
-
-type Units = "mi" | "km";
+import type { Units } from "./api/generated";
 
 export const CENTS_PER_DOLLAR = 100;
 export const METERS_PER_MILE = 1609.344;

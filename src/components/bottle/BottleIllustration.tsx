@@ -1,6 +1,6 @@
 import { useId, type ReactNode } from "react";
 import Svg, { Defs, Ellipse, LinearGradient, Path, Rect, Stop, Text } from "react-native-svg";
-import type { BottleCategory } from "@/lib/bottle-facts";
+import type { BottleCategory } from "@/lib/api/generated";
 import { brand, fontFamily } from "@/theme/tokens";
 import { BOTTLE_ARTWORK, getBrandInitials, getCapColor } from "./bottle-artwork";
 

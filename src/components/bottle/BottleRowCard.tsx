@@ -12,10 +12,14 @@ interface BottleRowCardProps extends AccessibilityActionProps {
   bottle: IllustratedBottle & { name: string };
   subtitle: string;
   priceCents?: number | null;
+  /** Shown under the price. */
+  priceNote?: string;
   /** The last line holds `badges`, then `note`, then `status` at the right edge. */
   badges?: ReactNode;
   note?: string;
   status?: ReactNode;
+  /** What a screen reader says for `badges` and `status`. */
+  statusLabel?: string;
   isUnread?: boolean;
   isGone?: boolean;
   onPress: () => void;
@@ -28,9 +32,11 @@ export function BottleRowCard({
   bottle,
   subtitle,
   priceCents = null,
+  priceNote,
   badges,
   note,
   status,
+  statusLabel,
   isUnread = false,
   isGone = false,
   accessibilityLabel,
@@ -39,7 +45,16 @@ export function BottleRowCard({
   const { colors } = useAppTheme();
   const price = priceCents === null ? null : formatPrice(priceCents);
   const color = isGone ? "onSurfaceVariant" : "onSurface";
-  const labelParts = [isUnread && "Unread", bottle.name, price, subtitle, isGone && "Gone", note];
+  const labelParts = [
+    isUnread && "Unread",
+    bottle.name,
+    price,
+    subtitle,
+    isGone && "Gone",
+    note,
+    priceNote,
+    statusLabel,
+  ];
 
   return (
     <Card
@@ -51,9 +66,9 @@ export function BottleRowCard({
         <BottleThumbnail bottle={bottle} />
       </View>
       <View style={styles.body}>
-        <View style={styles.titleLine}>
+        <View style={styles.line}>
           {isUnread && <View style={[styles.unreadDot, { backgroundColor: colors.accent }]} />}
-          <Text variant="titleMedium" color={color} style={styles.name}>
+          <Text variant="titleMedium" color={color} style={styles.fill}>
             {bottle.name}
           </Text>
           {price !== null && (
@@ -62,7 +77,12 @@ export function BottleRowCard({
             </Text>
           )}
         </View>
-        <Text variant="bodySmall">{subtitle}</Text>
+        <View style={styles.line}>
+          <Text variant="bodySmall" style={styles.fill}>
+            {subtitle}
+          </Text>
+          {priceNote ? <Text variant="bodySmall">{priceNote}</Text> : null}
+        </View>
         <View style={styles.badgeLine}>
           {badges}
           {note ? <Text variant="bodySmall">{note}</Text> : null}
@@ -76,8 +96,8 @@ export function BottleRowCard({
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.md },
   body: { flex: 1, gap: 2 },
-  titleLine: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
-  name: { flex: 1 },
+  line: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
+  fill: { flex: 1 },
   unreadDot: { width: 8, height: 8, marginTop: 7, borderRadius: radius.full },
   badgeLine: {
     flexDirection: "row",

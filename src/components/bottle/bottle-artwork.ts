@@ -1,4 +1,4 @@
-import type { BottleCategory } from "@/lib/bottle-facts";
+import type { BottleCategory } from "@/lib/api/generated";
 
 interface CenteredBox {
   y: number;

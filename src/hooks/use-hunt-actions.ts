@@ -1,0 +1,63 @@
+import { useState } from "react";
+import { useAdapters } from "@/contexts/adapters-context";
+import { getErrorMessage } from "@/lib/api/api-error";
+import type { HuntItem } from "@/lib/api/generated";
+import { playSuccessHaptic } from "@/lib/haptics";
+import { useAddHuntItem, useDeleteHuntItem, useUpdateHuntItem } from "./use-hunt-items";
+
+interface HuntActions {
+  /** Both resolve when the write has succeeded, or has failed and been reverted. */
+  toggleBagged: (item: HuntItem) => Promise<void>;
+  deleteItem: (item: HuntItem) => Promise<void>;
+  lastAction: { message: string; onUndo: () => void } | null;
+  dismissLastAction: () => void;
+  /** The bottle whose row was last moved or restored. */
+  changedBottleId: string | null;
+}
+
+/** The Hunt tab's optimistic actions, each with its undo. */
+export function useHuntActions(): HuntActions {
+  const { toast } = useAdapters();
+  const addition = useAddHuntItem();
+  const update = useUpdateHuntItem();
+  const deletion = useDeleteHuntItem();
+  const [lastAction, setLastAction] = useState<HuntActions["lastAction"]>(null);
+  const [changedBottleId, setChangedBottleId] = useState<string | null>(null);
+
+  function showFailure(error: unknown): void {
+    setLastAction(null);
+    toast.show(getErrorMessage(error));
+  }
+
+  function announceAction(item: HuntItem, message: string, undo: () => Promise<unknown>): void {
+    playSuccessHaptic();
+    setChangedBottleId(item.bottleId);
+    setLastAction({ message, onUndo: () => void undo().catch(showFailure) });
+  }
+
+  async function toggleBagged(item: HuntItem): Promise<void> {
+    const { id, bottle } = item;
+    const status = item.status === "hunting" ? "bagged" : "hunting";
+    const message = status === "bagged" ? `Bagged ${bottle.name}` : `Hunting ${bottle.name} again`;
+    announceAction(item, message, () =>
+      update.mutateAsync({ id, changes: { status: item.status } }),
+    );
+    await update.mutateAsync({ id, changes: { status } }).catch(showFailure);
+  }
+
+  async function deleteItem(item: HuntItem): Promise<void> {
+    const { bottleId, status, maxPriceCents } = item;
+    announceAction(item, `Deleted ${item.bottle.name}`, () =>
+      addition.mutateAsync({ bottleId, status, maxPriceCents }),
+    );
+    await deletion.mutateAsync(item.id).catch(showFailure);
+  }
+
+  return {
+    toggleBagged,
+    deleteItem,
+    lastAction,
+    dismissLastAction: () => setLastAction(null),
+    changedBottleId,
+  };
+}

@@ -1,0 +1,139 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+} from "@tanstack/react-query";
+import { useEffect, useRef } from "react";
+import { useApiClient } from "@/contexts/auth-context";
+import {
+  createHuntItem,
+  deleteHuntItem,
+  listHuntItems,
+  updateHuntItem,
+  type CreateHuntItemData,
+  type HuntItem,
+  type HuntItemPage,
+  type UpdateHuntItemData,
+} from "@/lib/api/generated";
+import { findHuntItem, replaceHuntItem } from "@/lib/hunt-list";
+import { PAGING_OPTIONS } from "@/lib/paging";
+import { BOTTLES_QUERY_KEY } from "./use-bottles";
+import { useOrigin } from "./use-origin";
+import { useNotificationPrompt } from "./use-permissions";
+
+/** The key omits the origin, so that the list stays available when the user moves on a weak signal. */
+export const HUNT_ITEMS_QUERY_KEY = ["hunt-items"] as const;
+
+const PAGE_SIZE = 100;
+
+/** Bottles, sightings and stores all say whether the user hunts a bottle. */
+const AFFECTED_QUERY_KEYS = [HUNT_ITEMS_QUERY_KEY, BOTTLES_QUERY_KEY, ["sightings"], ["stores"]];
+
+/** The scope sends writes in order, so that an undo cannot overtake the change that it reverts. */
+const MUTATION_OPTIONS = { mutationKey: HUNT_ITEMS_QUERY_KEY, scope: { id: "hunt-items" } };
+
+type HuntList = InfiniteData<HuntItemPage>;
+
+interface HuntItemUpdate {
+  id: string;
+  changes: UpdateHuntItemData["body"];
+}
+
+export function useHuntItems(): UseInfiniteQueryResult<HuntList> {
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  const origin = useOrigin();
+  const query = useInfiniteQuery({
+    ...PAGING_OPTIONS,
+    queryKey: HUNT_ITEMS_QUERY_KEY,
+    queryFn: async ({ pageParam: cursor, signal }) =>
+      (await listHuntItems({ client, query: { ...origin, cursor, limit: PAGE_SIZE }, signal }))
+        .data,
+  });
+
+  const fetchedOrigin = useRef(origin);
+  useEffect(() => {
+    if (fetchedOrigin.current === origin) return;
+    fetchedOrigin.current = origin;
+    const filters = { queryKey: HUNT_ITEMS_QUERY_KEY };
+    void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
+  }, [origin, queryClient]);
+
+  return query;
+}
+
+function setCachedItem(queryClient: QueryClient, id: string, item: HuntItem | null): void {
+  queryClient.setQueryData<HuntList>(
+    HUNT_ITEMS_QUERY_KEY,
+    (list) => list && { ...list, pages: replaceHuntItem(list.pages, id, item) },
+    // A local change does not make the sightings newer, and the offline banner shows their age.
+    { updatedAt: queryClient.getQueryState(HUNT_ITEMS_QUERY_KEY)?.dataUpdatedAt },
+  );
+}
+
+/** Changes the cached item ahead of the server, and returns the function that reverts it. */
+async function applyOptimisticChange(
+  queryClient: QueryClient,
+  id: string,
+  changeItem: (item: HuntItem) => HuntItem | null,
+): Promise<(() => void) | undefined> {
+  await queryClient.cancelQueries({ queryKey: HUNT_ITEMS_QUERY_KEY });
+  const item = findHuntItem(
+    queryClient.getQueryData<HuntList>(HUNT_ITEMS_QUERY_KEY)?.pages ?? [],
+    id,
+  );
+  if (!item) return undefined;
+  setCachedItem(queryClient, id, changeItem(item));
+  return () => setCachedItem(queryClient, id, item);
+}
+
+/** Waits for the last pending write, because an earlier refetch would undo optimistic changes. */
+function invalidateAffectedQueries(queryClient: QueryClient): void {
+  if (queryClient.isMutating({ mutationKey: HUNT_ITEMS_QUERY_KEY }) > 1) return;
+  for (const queryKey of AFFECTED_QUERY_KEYS) void queryClient.invalidateQueries({ queryKey });
+}
+
+export function useAddHuntItem(): UseMutationResult<HuntItem, Error, CreateHuntItemData["body"]> {
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  const promptForNotifications = useNotificationPrompt();
+  return useMutation({
+    ...MUTATION_OPTIONS,
+    mutationFn: async (body) => (await createHuntItem({ client, body })).data,
+    onSuccess: (item) => {
+      setCachedItem(queryClient, item.id, item);
+      promptForNotifications();
+    },
+    onSettled: () => invalidateAffectedQueries(queryClient),
+  });
+}
+
+export function useUpdateHuntItem(): UseMutationResult<HuntItem, Error, HuntItemUpdate> {
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...MUTATION_OPTIONS,
+    mutationFn: async ({ id, changes }: HuntItemUpdate) =>
+      (await updateHuntItem({ client, path: { id }, body: changes })).data,
+    onMutate: ({ id, changes }) =>
+      applyOptimisticChange(queryClient, id, (item) => ({ ...item, ...changes })),
+    onError: (_error, _update, revertChange) => revertChange?.(),
+    onSettled: () => invalidateAffectedQueries(queryClient),
+  });
+}
+
+export function useDeleteHuntItem(): UseMutationResult<unknown, Error, string> {
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...MUTATION_OPTIONS,
+    mutationFn: (id: string) => deleteHuntItem({ client, path: { id } }),
+    onMutate: (id) => applyOptimisticChange(queryClient, id, () => null),
+    onError: (_error, _id, revertChange) => revertChange?.(),
+    onSettled: () => invalidateAffectedQueries(queryClient),
+  });
+}
