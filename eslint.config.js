@@ -56,6 +56,13 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ["e2e/**"],
+    rules: {
+      // Playwright reads a fixture's dependencies from its parameter, which must be a pattern.
+      "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
+    },
+  },
+  {
     files: ["src/lib/**"],
     rules: {
       "no-restricted-imports": ["error", { name: "react", message: "src/lib holds no React." }],

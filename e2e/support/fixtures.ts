@@ -1,0 +1,55 @@
+import { test as base, type BrowserContext } from "@playwright/test";
+
+import type { Coordinates } from "@/lib/coordinates";
+
+import { ApiDriver } from "./api-driver";
+import { AppDriver } from "./app-driver";
+import { captureScreen, type CaptureOptions } from "./capture-screen";
+import { getGridPosition } from "./coordinates";
+
+/** Playwright starts a new worker after a failure, which resets `testCount`. */
+const CELL_OFFSET_PER_WORKER = 67;
+
+interface Fixtures {
+  /** A position with no other test's users or stores within 50 miles. */
+  origin: Coordinates;
+  api: ApiDriver;
+  app: AppDriver;
+  /** A second phone. */
+  otherApp: AppDriver;
+  /** Saves the page as screenshots/NAME.light.png and NAME.dark.png. */
+  capture: (name: string, options?: CaptureOptions) => Promise<void>;
+}
+
+let testCount = 0;
+
+/** Keeps a running preview from reloading the page when a source file changes. */
+async function blockHotReload(context: BrowserContext): Promise<void> {
+  await context.routeWebSocket(/\/(hot|message)\b/, () => undefined);
+}
+
+export const test = base.extend<Fixtures>({
+  origin: async ({}, provide, { workerIndex }) => {
+    await provide(getGridPosition(workerIndex * CELL_OFFSET_PER_WORKER + testCount++));
+  },
+  api: async ({ origin }, provide) => {
+    const api = new ApiDriver(origin);
+    await api.setRecognizer("fixed");
+    await provide(api);
+  },
+  app: async ({ page }, provide) => {
+    await blockHotReload(page.context());
+    await provide(new AppDriver(page));
+  },
+  otherApp: async ({ browser }, provide) => {
+    const context = await browser.newContext();
+    await blockHotReload(context);
+    await provide(new AppDriver(await context.newPage()));
+    await context.close();
+  },
+  capture: async ({ page }, provide) => {
+    await provide((name, options) => captureScreen(page, name, options));
+  },
+});
+
+export { expect } from "@playwright/test";

@@ -1,0 +1,72 @@
+import type { ReactElement } from "react";
+
+import { Avatar } from "@/components/Avatar";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { DetailHeader } from "@/components/DetailHeader";
+import { EmptyState } from "@/components/EmptyState";
+import { ErrorNotice } from "@/components/ErrorNotice";
+import { ListRow } from "@/components/ListRow";
+import { PagedList } from "@/components/PagedList";
+import { Screen } from "@/components/Screen";
+import { SkeletonList } from "@/components/SkeletonList";
+import { Text } from "@/components/Text";
+import { useBlockedUsers, useUnblockUser } from "@/hooks/use-blocks";
+import type { Hunter } from "@/lib/api/generated";
+import { getPageItems } from "@/lib/paging";
+
+export default function BlockedHuntersScreen(): ReactElement {
+  const query = useBlockedUsers();
+  const unblock = useUnblockUser();
+  const hunters = getPageItems(query.data);
+
+  function renderHunter({ id, handle }: Hunter): ReactElement {
+    return (
+      <Card isPadded={false}>
+        <ListRow
+          title={`@${handle}`}
+          leading={<Avatar handle={handle} />}
+          trailing={
+            <Button
+              label="Unblock"
+              accessibilityLabel={`Unblock ${handle}`}
+              variant="tonal"
+              isCompact
+              isLoading={unblock.isPending && unblock.variables === id}
+              onPress={() => unblock.mutate(id)}
+            />
+          }
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <Screen header={<DetailHeader title="Blocked hunters" />}>
+      <PagedList
+        query={query}
+        items={hunters}
+        renderItem={renderHunter}
+        keyExtractor={(hunter) => hunter.id}
+        skeleton={<SkeletonList shape="row" count={3} />}
+        header={
+          hunters.length > 0 && (
+            <>
+              <Text color="onSurfaceVariant">
+                {"You don't see their photos or handles. They aren't told."}
+              </Text>
+              <ErrorNotice message={unblock.error?.message} />
+            </>
+          )
+        }
+        empty={
+          <EmptyState
+            icon="account-check-outline"
+            title="You haven't blocked anyone"
+            message="Block a hunter from one of their sightings to hide their photos and handle."
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import { BackHandler, Platform } from "react-native";
+
+import { DetailHeader } from "./DetailHeader";
+import { Screen } from "./Screen";
+
+interface StepScreenProps {
+  onBack: () => void;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A set-up step. Steps have no navigation history, so Android's back button calls `onBack` too. */
+export function StepScreen({ onBack, footer, children }: StepScreenProps): ReactElement {
+  useEffect(() => {
+    if (Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+
+  return (
+    <Screen isScrollable hasBottomInset header={<DetailHeader onBack={onBack} />} footer={footer}>
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { focusManager, onlineManager, QueryClientProvider } from "@tanstack/react-query";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { AppState } from "react-native";
+
+import { createQueryClient } from "@/lib/query-cache";
+
+import { useAdapters } from "./adapters-context";
+import { useAuth } from "./auth-context";
+
+/** Provides the signed-in account's persisted cache, or an in-memory one before sign-in. */
+export function QueryProvider({ children }: { children: ReactNode }): ReactElement {
+  const { connectivity } = useAdapters();
+  const { state } = useAuth();
+  const [visitorQueryClient] = useState(createQueryClient);
+
+  useEffect(() => {
+    onlineManager.setOnline(connectivity.isOnline());
+    onlineManager.setEventListener(connectivity.subscribe);
+  }, [connectivity]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", (appState) =>
+      focusManager.setFocused(appState === "active"),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  const queryClient = state.status === "signedIn" ? state.cache.queryClient : visitorQueryClient;
+  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+}
