@@ -1,0 +1,69 @@
+import { sql, type Kysely } from "kysely";
+
+export async function up(database: Kysely<unknown>): Promise<void> {
+  await sql`
+    create extension if not exists pg_trgm;
+
+    create type bottle_category as enum
+      ('bourbon', 'rye', 'scotch', 'irish', 'tequila', 'mezcal', 'rum', 'gin', 'vodka', 'other');
+    create type bottle_source as enum ('bundled', 'imported', 'user');
+
+    -- A merged bottle keeps its row, so that its id resolves and its name is an alias.
+    -- merged_into always refers to an unmerged bottle.
+    create table bottles (
+      id uuid primary key default gen_random_uuid(),
+      source bottle_source not null,
+      catalog_key text unique,
+      name text not null check (name <> ''),
+      brand text not null check (brand <> ''),
+      category bottle_category not null,
+      proof double precision check (proof > 0 and proof <= 200),
+      size_ml integer check (size_ml > 0),
+      is_allocated boolean not null default false,
+      is_flagship boolean not null default false,
+      nicknames text[] not null default '{}',
+      label_phrases text[] not null default '{}',
+      created_by uuid references users on delete set null,
+      merged_into uuid references bottles check (merged_into <> id),
+      created_at timestamptz not null default now()
+    );
+    create index bottles_created_by on bottles (created_by) where created_by is not null;
+    create index bottles_merged_into on bottles (merged_into) where merged_into is not null;
+    create index bottles_from_users on bottles (created_at) where source = 'user';
+
+    create table barcodes (
+      upc text primary key check (upc ~ '^[0-9]{13}$'),
+      bottle_id uuid not null references bottles
+    );
+    create index barcodes_bottle on barcodes (bottle_id, upc);
+
+    -- Workers compare this single row with the version of the catalog that they hold in memory.
+    create table catalog_version (version integer not null);
+    insert into catalog_version values (0);
+    create function increment_catalog_version() returns trigger language plpgsql as $$
+    begin
+      update catalog_version set version = version + 1;
+      return null;
+    end $$;
+    create trigger bottles_changed
+      after insert or delete or update of
+        name, brand, category, proof, size_ml, is_flagship, nicknames, label_phrases, merged_into
+      on bottles execute function increment_catalog_version();
+    create trigger barcodes_changed after insert or update or delete
+      on barcodes execute function increment_catalog_version();
+
+    create table stores (
+      id uuid primary key default gen_random_uuid(),
+      place_id text not null unique,
+      name text not null check (name <> ''),
+      lat latitude not null,
+      lng longitude not null,
+      address_line text not null default '',
+      is_user_created boolean not null default false,
+      is_verified boolean not null default true,
+      created_by uuid references users on delete set null
+    );
+    create index stores_position on stores (lat, lng);
+    create index stores_created_by on stores (created_by) where created_by is not null;
+  `.execute(database);
+}
