@@ -1,0 +1,4 @@
+import { seedReferenceData } from "../seeds/seed-reference-data";
+import { runDatabaseCommand } from "./run-command";
+
+await runDatabaseCommand(({ database }) => seedReferenceData(database, console.log));

@@ -1,0 +1,115 @@
+import { subHours } from "date-fns/subHours";
+import { sql, type RawBuilder, type Selectable } from "kysely";
+import { ApiError } from "../api-error";
+import type { Context } from "../context";
+import type { HiddenReason, Sightings, SightingStatus } from "../database/generated/schema";
+import { acquireKeyLocks } from "../database/locks";
+import { setPointsRevoked } from "./point.service";
+import { refreshMedianPrice } from "./price.service";
+
+const EXPIRY_HOURS = 14 * 24;
+
+export type SightingRow = Selectable<Sightings>;
+
+/** A sighting last confirmed at or before this time is gone, whatever its stored status. */
+export function getExpiryCutoff({ clock }: Context): Date {
+  return subHours(clock.now(), EXPIRY_HOURS);
+}
+
+/** A condition on the `sightings` table. */
+export function isActive(context: Context): RawBuilder<boolean> {
+  return sql`(sightings.status = 'active' and sightings.last_confirmed_at > ${getExpiryCutoff(context)})`;
+}
+
+export function getCurrentStatus(
+  context: Context,
+  { status, lastConfirmedAt }: Pick<SightingRow, "status" | "lastConfirmedAt">,
+): SightingStatus {
+  return status === "active" && lastConfirmedAt <= getExpiryCutoff(context) ? "gone" : status;
+}
+
+export function createSightingNotFoundError(sightingId: string): ApiError {
+  return new ApiError("sighting_not_found", `sighting ${sightingId} does not exist or is hidden`);
+}
+
+/** Locks the sighting's bottle, which guards all of that bottle's sightings, and then its row. */
+export async function lockSighting(
+  { database }: Context,
+  sightingId: string,
+): Promise<SightingRow> {
+  const query = database.selectFrom("sightings").selectAll().where("id", "=", sightingId);
+  const { bottleId } = await query.executeTakeFirstOrThrow(() =>
+    createSightingNotFoundError(sightingId),
+  );
+  await acquireKeyLocks(database, [bottleId]);
+  return query.forNoKeyUpdate().executeTakeFirstOrThrow();
+}
+
+export async function supersedeSighting(
+  { database }: Context,
+  sightingId: string,
+  supersededById: string,
+): Promise<void> {
+  await database
+    .updateTable("sightings")
+    .set({ status: "gone", supersededById })
+    .where("id", "=", sightingId)
+    .execute();
+}
+
+export async function hideSighting(
+  transaction: Context,
+  sighting: SightingRow,
+  hiddenReason: HiddenReason,
+): Promise<void> {
+  const statusBeforeHidden = sighting.statusBeforeHidden ?? sighting.status;
+  await transaction.database
+    .updateTable("sightings")
+    .set({ status: "hidden", hiddenReason, statusBeforeHidden })
+    .where("id", "=", sighting.id)
+    .execute();
+  await refreshMedianPrice(transaction, sighting.bottleId);
+  await setPointsRevoked(transaction, sighting.id, true);
+}
+
+/** Undoes `hideSighting`. If the bottle was reported at the store meanwhile, the newer stays active. */
+export async function restoreSighting(transaction: Context, sighting: SightingRow): Promise<void> {
+  const { database } = transaction;
+  const updateSighting = database.updateTable("sightings").where("id", "=", sighting.id);
+  await updateSighting
+    .set({ status: "gone", hiddenReason: null, statusBeforeHidden: null })
+    .execute();
+  if (sighting.statusBeforeHidden === "active") {
+    const other = await database
+      .selectFrom("sightings")
+      .select(["id", "takenAt", "status"])
+      .where("storeId", "=", sighting.storeId)
+      .where("bottleId", "=", sighting.bottleId)
+      .where("status", "=", "active")
+      .executeTakeFirst();
+    if (other && other.takenAt >= sighting.takenAt) {
+      await supersedeSighting(transaction, sighting.id, other.id);
+    } else {
+      if (other) await supersedeSighting(transaction, other.id, sighting.id);
+      await updateSighting.set({ status: "active" }).execute();
+    }
+  }
+  await refreshMedianPrice(transaction, sighting.bottleId);
+  await setPointsRevoked(transaction, sighting.id, false);
+}
+
+/** Stores the status that reads already report, which keeps the indexes of active sightings small. */
+export async function expireSightings(context: Context): Promise<void> {
+  const expiredIds = context.database
+    .selectFrom("sightings")
+    .select("id")
+    .where("status", "=", "active")
+    .where("lastConfirmedAt", "<=", getExpiryCutoff(context))
+    .forNoKeyUpdate()
+    .skipLocked();
+  await context.database
+    .updateTable("sightings")
+    .set({ status: "gone" })
+    .where("id", "in", expiredIds)
+    .execute();
+}
