@@ -1,0 +1,96 @@
+import type {
+  CatalogBottle,
+  Detection,
+  LabelRecognizer,
+  PhotoMode,
+} from "../src/recognition/label-recognizer";
+
+export const FAKE_SCENARIOS = ["fixed", "eighteen", "unknown_label", "empty", "failure"] as const;
+type FakeScenario = (typeof FAKE_SCENARIOS)[number];
+
+const OVER_LIMIT_DETECTION_COUNT = 18;
+const MAX_COLUMN_COUNT = 6;
+
+interface Reading {
+  label: string;
+  candidateNames: string[];
+  priceCents: number;
+  confidence: number;
+}
+
+function createReading(name: string, priceCents: number, confidence: number): Reading {
+  return { label: name, candidateNames: [name], priceCents, confidence };
+}
+
+const FIXED_READINGS: Reading[] = [
+  createReading("Eagle Rare 10 Year", 4499, 0.97),
+  createReading("Buffalo Trace", 2799, 0.94),
+  {
+    label: "Weller",
+    candidateNames: ["Weller Antique 107", "Weller Full Proof"],
+    priceCents: 5999,
+    confidence: 0.52,
+  },
+  createReading("Sazerac Rye", 3299, 0.88),
+];
+
+/** Spreads the boxes over the photo in rows. */
+function getGridBox(index: number, count: number): Detection["box"] {
+  const columnCount = Math.min(count, MAX_COLUMN_COUNT);
+  const [width, height] = [1 / columnCount, 1 / Math.ceil(count / columnCount)];
+  const [column, row] = [index % columnCount, Math.floor(index / columnCount)];
+  return [(column + 0.1) * width, (row + 0.15) * height, 0.8 * width, 0.65 * height];
+}
+
+/** Ignores the image and returns the fixed detections of its scenario. */
+export class FakeLabelRecognizer implements LabelRecognizer {
+  scenario: FakeScenario = "fixed";
+  private bottles: CatalogBottle[] = [];
+
+  setCatalog(bottles: CatalogBottle[]): void {
+    this.bottles = bottles;
+  }
+
+  async recognizePhoto(_image: Buffer, mode: PhotoMode): Promise<Detection[]> {
+    const readings = mode === "single" ? this.listReadings().slice(0, 1) : this.listReadings();
+    return readings.map(({ candidateNames, ...reading }, index) => {
+      const candidates = candidateNames.flatMap(
+        (name) => this.bottles.find((bottle) => bottle.name === name) ?? [],
+      );
+      return {
+        ...reading,
+        brand: candidates[0]?.brand ?? null,
+        proof: candidates[0]?.proof ?? null,
+        box: getGridBox(index, readings.length),
+        candidateIds: candidates.map((bottle) => bottle.id),
+      };
+    });
+  }
+
+  private listReadings(): Reading[] {
+    switch (this.scenario) {
+      case "fixed":
+        return FIXED_READINGS;
+      case "eighteen":
+        return this.bottles
+          .filter((bottle) => bottle.category === "bourbon")
+          .slice(0, OVER_LIMIT_DETECTION_COUNT)
+          .map((bottle, index) =>
+            createReading(bottle.name, 2999 + index * 200, 0.8 + index / 100),
+          );
+      case "unknown_label":
+        return [
+          {
+            label: "Copper Hollow Small Batch",
+            candidateNames: [],
+            priceCents: 3899,
+            confidence: 0,
+          },
+        ];
+      case "empty":
+        return [];
+      case "failure":
+        throw new Error("the scenario is failure");
+    }
+  }
+}
