@@ -1,0 +1,23 @@
+import type { Box, SightingPhoto } from "./api/generated";
+
+/** Centers the point at `focus` (a fraction of the photo) without exposing the photo's edge. */
+function getOffset(scale: number, focus: number): number {
+  return Math.min(0, Math.max(1 - scale, 0.5 - focus * scale));
+}
+
+/** The photo's bounds, in fractions of a frame that it covers, with its box nearest the center. */
+export function getCoverBounds(
+  photo: Pick<SightingPhoto, "width" | "height" | "box">,
+  frameAspectRatio: number,
+): Box {
+  const [x = 0, y = 0, width = 1, height = 1] = photo.box ?? [];
+  const photoAspectRatio = photo.width / photo.height;
+  const widthScale = Math.max(1, photoAspectRatio / frameAspectRatio);
+  const heightScale = Math.max(1, frameAspectRatio / photoAspectRatio);
+  return [
+    getOffset(widthScale, x + width / 2),
+    getOffset(heightScale, y + height / 2),
+    widthScale,
+    heightScale,
+  ];
+}
