@@ -1,0 +1,9 @@
+import type { Store } from "./api/generated";
+
+/** Mirrors the server's limit for reports and confirmations. */
+const MAX_STORE_DISTANCE_METERS = 300;
+
+/** Whether the position that `distanceMeters` was measured from counts as being at the store. */
+export function isAtStore({ distanceMeters }: Pick<Store, "distanceMeters">): boolean {
+  return distanceMeters !== null && Math.round(distanceMeters) <= MAX_STORE_DISTANCE_METERS;
+}
