@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { Modal } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 
 interface FullScreenModalProps {
   isVisible: boolean;
@@ -16,13 +15,12 @@ export function FullScreenModal({
   onRequestClose,
   children,
 }: FullScreenModalProps): ReactNode {
-  const isMotionReduced = useReducedMotion();
   return (
     <Modal
       visible={isVisible}
       aria-label={accessibilityLabel}
       onRequestClose={onRequestClose}
-      animationType={isMotionReduced ? "fade" : "slide"}
+      animationType="slide"
       statusBarTranslucent
       navigationBarTranslucent
     >

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useUnreadAlertCount } from "@/hooks/use-alerts";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { spacing } from "@/theme/tokens";
 import { TabBarItem } from "./TabBarItem";
@@ -13,17 +14,9 @@ export const TABS = [
   { routeName: "(top-dog)", label: "Top Dog", icon: "trophy-outline" },
 ] as const;
 
-interface TabBarProps extends BottomTabBarProps {
-  unreadAlertCount?: number;
-}
-
-export function TabBar({
-  state,
-  navigation,
-  insets,
-  unreadAlertCount = 0,
-}: TabBarProps): ReactNode {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { colors } = useAppTheme();
+  const unreadAlertCount = useUnreadAlertCount();
   const selectedRouteName = state.routes[state.index]?.name;
 
   function selectTab(routeName: string): void {

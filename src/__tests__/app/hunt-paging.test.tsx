@@ -1,0 +1,44 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { createBottle, createHuntItem, createHuntItemPage, createPage } from "../support/factories";
+import { fakeApi } from "../support/fake-api";
+import { advanceTime, renderApp } from "../support/render-app";
+
+// Jest has no layout, so FlashList gets the sizes of a phone, as in the library's own jestSetup.js.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 640 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 640 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 112 }),
+}));
+
+function createHuntItems(itemCount: number) {
+  return Array.from({ length: itemCount }, () => createHuntItem());
+}
+
+test("mounts only the rows around the viewport in a list of 500", async () => {
+  fakeApi.respond("GET /hunt-items", createHuntItemPage(createHuntItems(500)));
+
+  await renderApp();
+  await screen.findByRole("radio", { name: "All 500" });
+  await advanceTime(1000);
+
+  expect(screen.getAllByText("Eagle Rare 10 Year").length).toBeLessThan(15);
+});
+
+test("loads later pages to find the bagged items", async () => {
+  const baggedItem = createHuntItem({
+    status: "bagged",
+    bottle: createBottle({ name: "Sazerac Rye" }),
+  });
+  const firstPage = createPage(createHuntItems(100), "100");
+  fakeApi.respond("GET /hunt-items", ({ query }) => ({
+    ...(query.cursor ? createPage([baggedItem]) : firstPage),
+    huntingCount: 100,
+    baggedCount: 1,
+  }));
+  await renderApp();
+
+  fireEvent.press(await screen.findByRole("radio", { name: "Bagged 1" }));
+
+  expect(await screen.findByText("Sazerac Rye")).toBeOnTheScreen();
+});
