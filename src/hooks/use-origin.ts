@@ -1,45 +1,38 @@
-import { queryOptions, skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
-import { useEffect, useMemo } from "react";
+import {
+  queryOptions,
+  skipToken,
+  useQuery,
+  useQueryClient,
+  type QueryFilters,
+} from "@tanstack/react-query";
+import { useEffect, useMemo, useRef } from "react";
 
 import type { Coordinates } from "@/lib/coordinates";
 
-import { useIsOnline } from "./use-is-online";
 import { useMe } from "./use-me";
 import { usePosition } from "./use-position";
 
 /** About 50 m: more than the jitter between two fixes at one spot. */
 const MIN_MOVE_DEGREES = 0.0005;
 
-/** Lives in the query cache so that it is persisted together with the results that it keys. */
+/** Lives in the query cache so that it is persisted, and a restart need not wait for a fix. */
 const deviceOriginQuery = queryOptions<Coordinates | null>({
   queryKey: ["origin"],
   queryFn: skipToken,
 });
 
+const ORIGIN_DEPENDENT_QUERIES: QueryFilters = {
+  predicate: ({ meta }) => meta?.usesOrigin === true,
+};
+
 function hasMoved(from: Coordinates, to: Coordinates): boolean {
   return Math.hypot(to.lat - from.lat, to.lng - from.lng) >= MIN_MOVE_DEGREES;
 }
 
-/** Moves the origin with the device. Offline it stays, so that cached results keep their keys. */
-export function useOriginSync(): void {
-  const queryClient = useQueryClient();
-  const isOnline = useIsOnline();
-  const { position, isLoading } = usePosition();
-
-  useEffect(() => {
-    if (isLoading || !isOnline) return;
-    queryClient.setQueryData(deviceOriginQuery.queryKey, (origin) => {
-      if (!position) return null;
-      return origin && !hasMoved(origin, position)
-        ? origin
-        : { lat: position.lat, lng: position.lng };
-    });
-  }, [isLoading, isOnline, position, queryClient]);
-}
-
 /**
  * The point that distances are measured from: the device's last known position, or else home.
- * It is available on the first render and stable enough for a query key.
+ * A query that sends it sets `meta.usesOrigin` and leaves it out of its key, so that its cached
+ * data stays readable after the user has moved.
  */
 export function useOrigin(): Coordinates {
   const { homeLat, homeLng } = useMe();
@@ -51,4 +44,30 @@ export function useOrigin(): Coordinates {
     }
     return deviceOrigin ?? { lat: homeLat, lng: homeLng };
   }, [deviceOrigin, homeLat, homeLng]);
+}
+
+/** Moves the origin with the device, and refetches the queries that use it. Mount once. */
+export function useOriginSync(): void {
+  const queryClient = useQueryClient();
+  const { position, isLoading } = usePosition();
+  const origin = useOrigin();
+  const previousOriginRef = useRef(origin);
+
+  useEffect(() => {
+    if (isLoading) return;
+    queryClient.setQueryData(deviceOriginQuery.queryKey, (deviceOrigin) => {
+      if (!position) return null;
+      if (deviceOrigin && !hasMoved(deviceOrigin, position)) return deviceOrigin;
+      return { lat: position.lat, lng: position.lng };
+    });
+  }, [isLoading, position, queryClient]);
+
+  useEffect(() => {
+    if (previousOriginRef.current === origin) return;
+    previousOriginRef.current = origin;
+    // Invalidation alone would reuse a first fetch that is still running with the old origin.
+    void queryClient
+      .cancelQueries(ORIGIN_DEPENDENT_QUERIES)
+      .then(() => queryClient.invalidateQueries(ORIGIN_DEPENDENT_QUERIES));
+  }, [origin, queryClient]);
 }

@@ -43,7 +43,7 @@ export function useCreateAccount(): UseMutationResult<void, Error, string> {
     onError: (error) => {
       if (hasErrorCode(error, "under_age")) {
         update({ birthDate: null, sessionToken: null, isUnderAge: true });
-      } else if (hasErrorCode(error, "unauthorized", "account_exists")) {
+      } else if (hasErrorCode(error, "unauthorized")) {
         update({ sessionToken: null, hasSessionExpired: true });
       }
     },
