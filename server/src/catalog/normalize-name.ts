@@ -14,3 +14,13 @@ export function tokenizeName(text: string): string[] {
 export function normalizeName(text: string): string {
   return tokenizeName(text).join(" ");
 }
+
+export function isNumber(token: string): boolean {
+  return /^\d/.test(token);
+}
+
+/** Turns each run of single letters into one token, so that "E.H." equals "EH". */
+export function joinInitials(tokens: string[]): string[] {
+  const text = tokens.join(" ").replace(/(?<=\b[a-z]) (?=[a-z]\b)/g, "");
+  return text.split(" ").filter(Boolean);
+}

@@ -1,12 +1,13 @@
 import { z } from "@hono/zod-openapi";
 import { BOTTLE_CATEGORIES } from "../catalog/categories";
+import { MAX_SIZE_ML, MIN_SIZE_ML } from "../catalog/sizes";
 import { hasValidCheckDigit, normalizeUpc } from "../catalog/upc";
 import { acceptNumericText, allowNull, idSchema, originPageQuerySchema } from "./common.schema";
 import { createPublicNameSchema, searchTextSchema } from "./text.schema";
 
 export const categorySchema = z.enum(BOTTLE_CATEGORIES).openapi("BottleCategory");
 export const huntStatusSchema = z.enum(["hunting", "bagged"]).openapi("HuntStatus");
-const sizeMlSchema = z.int().min(20).max(6000).openapi("SizeMl");
+const sizeMlSchema = z.int().min(MIN_SIZE_ML).max(MAX_SIZE_ML).openapi("SizeMl");
 
 const upcSchema = z
   .string()

@@ -1,9 +1,49 @@
+import { ApiError } from "../api-error";
+import {
+  insertBottle,
+  lockCatalog,
+  PRODUCT_COLUMNS,
+  type NewBottleRow,
+} from "../catalog/insert-bottles";
+import { computeProductKey, isSameProduct, type Product } from "../catalog/product-identity";
+import { extractSize, STANDARD_SIZE_ML } from "../catalog/sizes";
 import { runTransaction, type Context } from "../context";
 import type { BottleDetail, NewBottle } from "../schemas/bottle.schema";
 import { insertBarcode } from "./barcode.service";
-import { getBottleDetail } from "./bottle.service";
+import { getBottleDetail, resolveBottleId } from "./bottle.service";
 import { enforceRateLimit } from "./rate-limit.service";
 import type { Viewer } from "./viewer";
+
+/** A null `sizeMl` matches any size, and a stored bottle without a size has the standard one. */
+async function findExistingBottleId(
+  { database }: Context,
+  product: Product,
+  sizeMl: number | null,
+): Promise<string | undefined> {
+  // Users also enter the distillery as the brand, so the name alone is compared too.
+  const variants = [product, { ...product, brand: "" }];
+  const candidates = await database
+    .selectFrom("bottles")
+    .select(["id", "mergedInto", "name", "brand", "category", "sizeMl"])
+    .where("productKey", "in", variants.map(computeProductKey))
+    .orderBy("source")
+    .orderBy("createdAt")
+    .execute();
+  const existing = candidates
+    .filter((candidate) => sizeMl === null || sizeMl === (candidate.sizeMl ?? STANDARD_SIZE_ML))
+    .find((candidate) => variants.some((variant) => isSameProduct(variant, candidate)));
+  return existing?.mergedInto ?? existing?.id;
+}
+
+async function insertUserBottle(
+  { database, clock }: Context,
+  { user }: Viewer,
+  bottle: Omit<NewBottleRow, "source">,
+): Promise<string> {
+  const origin = { source: "user", createdBy: user.id, createdAt: clock.now() } as const;
+  const { id } = await insertBottle(database, { ...bottle, ...origin });
+  return id;
+}
 
 export async function createBottle(
   context: Context,
@@ -11,35 +51,42 @@ export async function createBottle(
   { upc, ...bottle }: NewBottle,
 ): Promise<BottleDetail> {
   await enforceRateLimit(context, "bottlesPerUser", viewer.user.id);
+  const sizeMl = bottle.sizeMl ?? extractSize(bottle.name).sizeMl;
   return runTransaction(context, async (transaction) => {
-    const { id } = await transaction.database
-      .insertInto("bottles")
-      .values({
-        ...bottle,
-        source: "user",
-        createdBy: viewer.user.id,
-        createdAt: context.clock.now(),
-      })
-      .returning("id")
-      .executeTakeFirstOrThrow();
+    await lockCatalog(transaction.database);
+    const existingId = await findExistingBottleId(transaction, bottle, sizeMl);
+    if (existingId) {
+      const detail = `name "${bottle.name}" and sizeMl ${sizeMl} match bottle ${existingId}`;
+      throw new ApiError("bottle_exists", detail, { field: "name" });
+    }
+    const id = await insertUserBottle(transaction, viewer, { ...bottle, sizeMl });
     if (upc) await insertBarcode(transaction, id, upc);
     return getBottleDetail(transaction, viewer, id);
   });
 }
 
+/** Returns the bottle's product in `sizeMl`, and creates that bottle if it does not exist. */
 export async function resolveBottleSize(
   context: Context,
   viewer: Viewer,
   bottleId: string,
   sizeMl: number,
 ): Promise<BottleDetail> {
-  const { name, brand, category, proof } = await getBottleDetail(context, viewer, bottleId);
-  const existing = await context.database
+  const { id, ...bottle } = await context.database
     .selectFrom("bottles")
-    .select("id")
-    .where("name", "=", name)
-    .where("sizeMl", "=", sizeMl)
-    .executeTakeFirst();
-  if (existing) return getBottleDetail(context, viewer, existing.id);
-  return createBottle(context, viewer, { name, brand, category, proof, sizeMl });
+    .select(["id", "sizeMl", ...PRODUCT_COLUMNS])
+    .where("id", "=", await resolveBottleId(context, bottleId))
+    .executeTakeFirstOrThrow();
+  const existingId =
+    bottle.sizeMl === sizeMl ? id : await findExistingBottleId(context, bottle, sizeMl);
+  if (existingId) return getBottleDetail(context, viewer, existingId);
+
+  await enforceRateLimit(context, "bottlesPerUser", viewer.user.id);
+  return runTransaction(context, async (transaction) => {
+    await lockCatalog(transaction.database);
+    const sizeId =
+      (await findExistingBottleId(transaction, bottle, sizeMl)) ??
+      (await insertUserBottle(transaction, viewer, { ...bottle, sizeMl }));
+    return getBottleDetail(transaction, viewer, sizeId);
+  });
 }

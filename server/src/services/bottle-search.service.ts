@@ -1,4 +1,4 @@
-import { sql } from "kysely";
+import { findBottleIds } from "../catalog/search/find-bottle-ids";
 import type { Context } from "../context";
 import { fetchPage } from "../database/paging";
 import type {
@@ -11,29 +11,51 @@ import type { Page } from "../schemas/common.schema";
 import { getBottleResults, getBottles } from "./bottle.service";
 import type { Viewer } from "./viewer";
 
-const MIN_SIMILARITY = 0.5;
 const SIMILAR_BOTTLE_COUNT = 3;
 
-async function searchBottleIds(
+/** A barcode names one bottle, whatever text or category is also selected. */
+async function lookUpBarcode({ database }: Context, upc: string): Promise<Page<string>> {
+  const rows = await database
+    .selectFrom("barcodes")
+    .select("bottleId")
+    .where("upc", "=", upc)
+    .execute();
+  return { items: rows.map((row) => row.bottleId), nextCursor: null };
+}
+
+/** Bundled bottles come first, and among them the ones that hunters chase. */
+async function listBottleIds(
   { database }: Context,
   request: BottleSearchQuery,
 ): Promise<Page<string>> {
-  let query = database.selectFrom("bottles").select("id").where("mergedInto", "is", null);
+  let query = database
+    .selectFrom("bottles")
+    .select("id")
+    .where("mergedInto", "is", null)
+    .orderBy("source")
+    .orderBy("isAllocated", "desc")
+    .orderBy("isFlagship", "desc")
+    .orderBy("name")
+    .orderBy("id");
   if (request.category) query = query.where("category", "=", request.category);
-  if (request.upc) {
-    query = query.where(
-      "id",
-      "in",
-      database.selectFrom("barcodes").select("bottleId").where("upc", "=", request.upc),
-    );
-  }
-  if (request.query) {
-    query = query
-      .where(sql`word_similarity(${request.query}, name)`, ">=", MIN_SIMILARITY)
-      .orderBy(sql`similarity(${request.query}, name)`, "desc");
-  }
-  const { items, nextCursor } = await fetchPage(query.orderBy("name").orderBy("id"), request);
+  const { items, nextCursor } = await fetchPage(query, request);
   return { items: items.map((row) => row.id), nextCursor };
+}
+
+async function searchBottleIds(
+  context: Context,
+  request: BottleSearchQuery,
+): Promise<Page<string>> {
+  const { upc, query, category, cursor = 0, limit } = request;
+  if (upc) return lookUpBarcode(context, upc);
+  if (!query) return listBottleIds(context, request);
+  // Ranks from the first row: an offset past the last match would start a more tolerant pass.
+  const endIndex = cursor + limit;
+  const ids = await findBottleIds(context.database, query, { category, limit: endIndex + 1 });
+  return {
+    items: ids.slice(cursor, endIndex),
+    nextCursor: ids.length > endIndex ? String(endIndex) : null,
+  };
 }
 
 export async function searchBottles(
@@ -47,8 +69,9 @@ export async function searchBottles(
 
 export async function listSimilarBottles(
   context: Context,
-  { name }: SimilarBottlesQuery,
+  { name, brand = "", sizeMl }: SimilarBottlesQuery,
 ): Promise<Page<Bottle>> {
-  const { items } = await searchBottleIds(context, { query: name, limit: SIMILAR_BOTTLE_COUNT });
-  return { items: await getBottles(context, items), nextCursor: null };
+  const text = [sizeMl ? `${sizeMl} ml` : "", brand, name].join(" ");
+  const ids = await findBottleIds(context.database, text, { limit: SIMILAR_BOTTLE_COUNT });
+  return { items: await getBottles(context, ids), nextCursor: null };
 }

@@ -1,9 +1,8 @@
 import { randomUUID } from "node:crypto";
-import type { Insertable } from "kysely";
 import sharp from "sharp";
 import { signInTestUser, type TestLogin } from "../../dev/test-logins";
 import { insertTestStore, type TestStore } from "../../dev/test-stores";
-import type { Bottles } from "../../src/database/generated/schema";
+import { insertBottle, type NewBottleRow } from "../../src/catalog/insert-bottles";
 import type { Position } from "../../src/database/geography";
 import type { ReportItem } from "../../src/schemas/report.schema";
 import { createApiClient } from "./api-client";
@@ -24,19 +23,15 @@ export async function createTestUser({
 }
 export type TestUser = Awaited<ReturnType<typeof createTestUser>>;
 
-export function createTestBottle(bottle: Partial<Insertable<Bottles>> = {}) {
-  return server.database
-    .insertInto("bottles")
-    .values({
-      source: "bundled",
-      name: `Bourbon ${randomUUID()}`,
-      brand: "Test",
-      category: "bourbon",
-      sizeMl: 750,
-      ...bottle,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+export function createTestBottle(bottle: Partial<NewBottleRow> = {}) {
+  return insertBottle(server.database, {
+    source: "bundled",
+    name: `Bourbon ${randomUUID()}`,
+    brand: "Test",
+    category: "bourbon",
+    sizeMl: 750,
+    ...bottle,
+  });
 }
 
 export function createTestStore(store: Partial<TestStore> = {}) {

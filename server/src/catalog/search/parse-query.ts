@@ -1,0 +1,84 @@
+import { isNumber } from "../normalize-name";
+import { computeWordsKey, getIdentityWords, splitWords, stemWord } from "../product-identity";
+import { extractSize } from "../sizes";
+import {
+  COMMON_WORDS,
+  SPIRIT_WORDS,
+  STANDARD_SPELLINGS,
+  STOP_WORDS,
+  SYNONYM_GROUPS,
+} from "../vocabulary";
+import { listJoinedWords } from "./search-columns";
+
+const MAX_TERM_COUNT = 16;
+const RELEASE_YEAR_PATTERN = /^20\d\d$/;
+
+/**
+ * - `optional`: a stop word, an initial or a release year, which a result may lack.
+ * - `spirit`: a type of spirit, which a bottle's category satisfies as well as its name.
+ * - `common`: a number or a word that many brands use.
+ * - `distinctive`: any other word.
+ */
+type TermKind = "optional" | "spirit" | "common" | "distinctive";
+
+/** One word of a query, with the indexed words that satisfy it. */
+export interface SearchTerm {
+  word: string;
+  kind: TermKind;
+  spellings: string[];
+  prefixes: string[];
+  /** Synonyms, and the corrections of a typo. */
+  alternatives: string[];
+}
+
+export interface ParsedQuery {
+  terms: SearchTerm[];
+  sizeMl: number | null;
+  /** Equals a bottle's product key or nickname key when the query is that whole name. */
+  wordsKey: string;
+  /** Includes a bottle's brand key when the query has that whole brand. */
+  brandKeys: string[];
+}
+
+function removeSpaces(phrase: string): string {
+  return phrase.replaceAll(" ", "");
+}
+
+function classifyWord(word: string, index: number): TermKind {
+  if (STOP_WORDS.has(word) || /^[a-z]$/.test(word) || RELEASE_YEAR_PATTERN.test(word)) {
+    return "optional";
+  }
+  if (SPIRIT_WORDS.has(word)) return "spirit";
+  if (word.split(" ").some((part) => COMMON_WORDS.has(part))) return "common";
+  // A number or two letters can name a brand only at the start: "1792", "JW Blue".
+  return index > 0 && (isNumber(word) || word.length <= 2) ? "common" : "distinctive";
+}
+
+function createTerm(word: string, index: number, words: string[]): SearchTerm {
+  const standardSpelling = STANDARD_SPELLINGS.get(word) ?? word;
+  const joinedWords = listJoinedWords(words.slice(Math.max(index - 1, 0), index + 2));
+  const inflections = isNumber(word) || word.length < 4 ? [] : [stemWord(word), `${word}s`];
+  const synonyms = SYNONYM_GROUPS.filter((group) => group.includes(standardSpelling)).flat();
+  return {
+    word,
+    kind: classifyWord(standardSpelling, index),
+    spellings: [word, removeSpaces(standardSpelling), ...inflections, ...joinedWords],
+    prefixes: isNumber(word) ? [] : [word, ...joinedWords],
+    alternatives: synonyms.map(removeSpaces),
+  };
+}
+
+export function parseQuery(query: string): ParsedQuery {
+  const { text, sizeMl } = extractSize(query);
+  // Alone, "mini" or "pint" is the start of a name.
+  const nameText = splitWords(text).length > 0 ? text : query;
+  const terms = splitWords(nameText).slice(0, MAX_TERM_COUNT).map(createTerm);
+  const hasRequiredTerm = terms.some((term) => term.kind !== "optional");
+  const identityWords = getIdentityWords(nameText);
+  return {
+    terms: hasRequiredTerm ? terms : terms.map((term) => ({ ...term, kind: "common" })),
+    sizeMl,
+    wordsKey: computeWordsKey(identityWords),
+    brandKeys: [...identityWords, ...listJoinedWords(identityWords)],
+  };
+}
