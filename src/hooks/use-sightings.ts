@@ -1,5 +1,4 @@
 import {
-  keepPreviousData,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -27,7 +26,7 @@ import { PAGING_OPTIONS } from "@/lib/paging";
 import { invalidateServerQueries } from "@/lib/query-invalidation";
 import { useOrigin } from "./use-origin";
 
-const SIGHTINGS_QUERY_KEY = ["sightings"] as const;
+export const SIGHTINGS_QUERY_KEY = ["sightings"] as const;
 const DETAILS_QUERY_KEY = [...SIGHTINGS_QUERY_KEY, "detail"] as const;
 
 export type SightingsQuery = UseInfiniteQueryResult<InfiniteData<{ items: Sighting[] }>>;
@@ -74,7 +73,6 @@ export function useBottleSightings(id: string): SightingsQuery {
   });
 }
 
-/** The previous order stays on screen while the next one loads. */
 export function useStoreSightings(id: string, sort: "hunted_first" | "oldest"): SightingsQuery {
   const client = useApiClient();
   return useInfiniteQuery({
@@ -82,7 +80,6 @@ export function useStoreSightings(id: string, sort: "hunted_first" | "oldest"): 
     queryKey: [...SIGHTINGS_QUERY_KEY, "store", id, sort],
     queryFn: async ({ pageParam: cursor, signal }) =>
       (await listStoreSightings({ client, path: { id }, query: { sort, cursor }, signal })).data,
-    placeholderData: keepPreviousData,
   });
 }
 
