@@ -22,6 +22,8 @@ interface PagedListProps<Row> {
   skeleton?: ReactNode;
   header?: ReactNode;
   footer?: ReactNode;
+  /** Replaces the query's refetch for pull to refresh. */
+  refresh?: () => Promise<unknown>;
   gap?: number;
   bottomPadding?: number;
 }
@@ -37,11 +39,12 @@ export function PagedList<Row>({
   skeleton = <SkeletonList />,
   header,
   footer,
+  refresh = query.refetch,
   gap = spacing.md,
   bottomPadding = spacing.xl,
 }: PagedListProps<Row>): ReactNode {
   const isOnline = useIsOnline();
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(refresh);
   const hasContent = query.data !== undefined || items.length > 0;
 
   function loadNextPage(): void {

@@ -5,17 +5,19 @@ import type { HuntItem } from "@/lib/api/generated";
 import { playSuccessHaptic } from "@/lib/haptics";
 import { useAddHuntItem, useDeleteHuntItem, useUpdateHuntItem } from "./use-hunt-items";
 
-interface HuntActions {
+type ActionTarget = Pick<HuntItem, "id" | "bottleId" | "bottle" | "status" | "maxPriceCents">;
+
+export interface HuntActions {
   /** Both resolve when the write has succeeded, or has failed and been reverted. */
-  toggleBagged: (item: HuntItem) => Promise<void>;
-  deleteItem: (item: HuntItem) => Promise<void>;
+  toggleBagged: (item: ActionTarget) => Promise<void>;
+  deleteItem: (item: ActionTarget) => Promise<void>;
   lastAction: { message: string; onUndo: () => void } | null;
   dismissLastAction: () => void;
   /** The bottle whose row was last moved or restored. */
   changedBottleId: string | null;
 }
 
-/** The Hunt tab's optimistic actions, each with its undo. */
+/** The optimistic actions on a hunt item, each with its undo. */
 export function useHuntActions(): HuntActions {
   const { toast } = useAdapters();
   const addition = useAddHuntItem();
@@ -29,13 +31,13 @@ export function useHuntActions(): HuntActions {
     toast.show(getErrorMessage(error));
   }
 
-  function announceAction(item: HuntItem, message: string, undo: () => Promise<unknown>): void {
+  function announceAction(item: ActionTarget, message: string, undo: () => Promise<unknown>): void {
     playSuccessHaptic();
     setChangedBottleId(item.bottleId);
     setLastAction({ message, onUndo: () => void undo().catch(showFailure) });
   }
 
-  async function toggleBagged(item: HuntItem): Promise<void> {
+  async function toggleBagged(item: ActionTarget): Promise<void> {
     const { id, bottle } = item;
     const status = item.status === "hunting" ? "bagged" : "hunting";
     const message = status === "bagged" ? `Bagged ${bottle.name}` : `Hunting ${bottle.name} again`;
@@ -45,7 +47,7 @@ export function useHuntActions(): HuntActions {
     await update.mutateAsync({ id, changes: { status } }).catch(showFailure);
   }
 
-  async function deleteItem(item: HuntItem): Promise<void> {
+  async function deleteItem(item: ActionTarget): Promise<void> {
     const { bottleId, status, maxPriceCents } = item;
     announceAction(item, `Deleted ${item.bottle.name}`, () =>
       addition.mutateAsync({ bottleId, status, maxPriceCents }),

@@ -7,13 +7,13 @@ import {
   type UseInfiniteQueryResult,
   type UseMutationResult,
 } from "@tanstack/react-query";
-import { useEffect, useRef } from "react";
 import { useApiClient } from "@/contexts/auth-context";
 import {
   createHuntItem,
   deleteHuntItem,
   listHuntItems,
   updateHuntItem,
+  type BottleDetail,
   type CreateHuntItemData,
   type HuntItem,
   type HuntItemPage,
@@ -45,25 +45,15 @@ interface HuntItemUpdate {
 
 export function useHuntItems(): UseInfiniteQueryResult<HuntList> {
   const client = useApiClient();
-  const queryClient = useQueryClient();
   const origin = useOrigin();
-  const query = useInfiniteQuery({
+  return useInfiniteQuery({
     ...PAGING_OPTIONS,
     queryKey: HUNT_ITEMS_QUERY_KEY,
     queryFn: async ({ pageParam: cursor, signal }) =>
       (await listHuntItems({ client, query: { ...origin, cursor, limit: PAGE_SIZE }, signal }))
         .data,
+    meta: { usesOrigin: true },
   });
-
-  const fetchedOrigin = useRef(origin);
-  useEffect(() => {
-    if (fetchedOrigin.current === origin) return;
-    fetchedOrigin.current = origin;
-    const filters = { queryKey: HUNT_ITEMS_QUERY_KEY };
-    void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
-  }, [origin, queryClient]);
-
-  return query;
 }
 
 function setCachedItem(queryClient: QueryClient, id: string, item: HuntItem | null): void {
@@ -72,6 +62,13 @@ function setCachedItem(queryClient: QueryClient, id: string, item: HuntItem | nu
     (list) => list && { ...list, pages: replaceHuntItem(list.pages, id, item) },
     // A local change does not make the sightings newer, and the offline banner shows their age.
     { updatedAt: queryClient.getQueryState(HUNT_ITEMS_QUERY_KEY)?.dataUpdatedAt },
+  );
+  queryClient.setQueriesData<BottleDetail>(
+    { queryKey: [...BOTTLES_QUERY_KEY, "detail"] },
+    (bottle) =>
+      bottle && (bottle.id === item?.bottleId || bottle.huntItem?.id === id)
+        ? { ...bottle, huntItem: item }
+        : undefined,
   );
 }
 

@@ -2,9 +2,9 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { IconCircle } from "@/components/IconCircle";
 import { ListRow } from "@/components/ListRow";
-import { useFormatDistance } from "@/hooks/use-format-distance";
+import { useMe } from "@/hooks/use-me";
 import type { Store } from "@/lib/api/generated";
-import { joinDetails } from "@/lib/format";
+import { formatStoreFacts } from "@/lib/store-facts";
 
 interface StoreRowProps {
   store: Store;
@@ -21,16 +21,11 @@ export function StoreRow({
   trailing,
   onPress = () => router.push(`/stores/${store.id}`),
 }: StoreRowProps): ReactNode {
-  const formatDistance = useFormatDistance();
-  const subtitle = joinDetails([
-    store.addressLine,
-    store.isAddedByHunter && "Added by a hunter",
-    store.distanceMeters !== null && formatDistance(store.distanceMeters),
-  ]);
+  const { units } = useMe();
   return (
     <ListRow
       title={store.name}
-      subtitle={subtitle}
+      subtitle={formatStoreFacts(store, units)}
       leading={leading}
       trailing={trailing}
       onPress={onPress}

@@ -1,0 +1,57 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Icon } from "@/components/Icon";
+import { Text } from "@/components/Text";
+import { useMe } from "@/hooks/use-me";
+import type { Store } from "@/lib/api/generated";
+import { openDirections } from "@/lib/directions";
+import { formatStoreFacts } from "@/lib/store-facts";
+import { MIN_TOUCH_TARGET, PRESSED_OPACITY, spacing } from "@/theme/tokens";
+
+/** A link to the store beside Directions, which moves to its own line under a long name. */
+export function StoreCard({ store }: { store: Store }): ReactNode {
+  const { units } = useMe();
+  return (
+    <Card isPadded={false} style={styles.card}>
+      <Pressable
+        role="link"
+        onPress={() => router.push(`/stores/${store.id}`)}
+        style={({ pressed }) => [styles.link, pressed && { opacity: PRESSED_OPACITY }]}
+      >
+        <View style={styles.nameLine}>
+          <Text variant="titleMedium" style={styles.name}>
+            {store.name}
+          </Text>
+          <Icon name="chevron-right" size={18} color="onSurfaceVariant" />
+        </View>
+        <Text variant="bodySmall">{formatStoreFacts(store, units)}</Text>
+      </Pressable>
+      <Button
+        label="Directions"
+        icon="directions"
+        isCompact
+        onPress={() => void openDirections(store)}
+        style={styles.button}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+  },
+  // On a shared line the link takes the spare width. On its own line the button does.
+  link: { flexGrow: 100, flexShrink: 1, minHeight: MIN_TOUCH_TARGET, justifyContent: "center" },
+  button: { flexGrow: 1 },
+  nameLine: { flexDirection: "row", alignItems: "center" },
+  name: { flexShrink: 1 },
+});
