@@ -21,6 +21,12 @@ export function CodeField({ value, onChange, error }: CodeFieldProps): ReactElem
   const { colors, dark } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
 
+  /** Text that is typed or pasted after a complete code replaces it. */
+  function changeText(text: string): void {
+    const isAppended = value.length === CODE_LENGTH && text.startsWith(value);
+    onChange(extractDigits(isAppended ? text.slice(CODE_LENGTH) : text, CODE_LENGTH));
+  }
+
   return (
     <View>
       <View>
@@ -38,7 +44,7 @@ export function CodeField({ value, onChange, error }: CodeFieldProps): ReactElem
         <TextInput
           accessibilityLabel="Six-digit code"
           value={value}
-          onChangeText={(text) => onChange(extractDigits(text, CODE_LENGTH))}
+          onChangeText={changeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           keyboardType="number-pad"
