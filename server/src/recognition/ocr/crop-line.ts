@@ -1,0 +1,72 @@
+import { isVertical, type TextRegion } from "../geometry";
+import type { ModelInput } from "./load-model";
+import type { RgbImage } from "./rgb-image";
+
+const CROP_HEIGHT_PIXELS = 48;
+/** The model emits one frame for this many columns. */
+const FRAME_WIDTH_PIXELS = 8;
+const MIN_FRAME_COUNT = 4;
+const MAX_FRAME_COUNT = 160;
+/** Text that wraps around a bottle is foreshortened, and reads better when widened. */
+const HORIZONTAL_STRETCH = 1.2;
+const MAX_SAMPLES_PER_SIDE = 3;
+const SHEAR = 0;
+
+export function getFrameCount({ length, height }: TextRegion): number {
+  const width = (HORIZONTAL_STRETCH * CROP_HEIGHT_PIXELS * length) / height;
+  const frameCount = Math.round(width / FRAME_WIDTH_PIXELS);
+  return Math.min(MAX_FRAME_COUNT, Math.max(MIN_FRAME_COUNT, frameCount));
+}
+
+function sampleBilinear(image: RgbImage, x: number, y: number, channel: number): number {
+  const { data, width, height } = image;
+  const column = Math.min(Math.max(x - 0.5, 0), width - 1);
+  const row = Math.min(Math.max(y - 0.5, 0), height - 1);
+  const weightX = column - Math.floor(column);
+  const weightY = row - Math.floor(row);
+  const upper = 3 * (Math.floor(row) * width + Math.floor(column)) + channel;
+  const lower = weightY > 0 ? upper + 3 * width : upper;
+  const step = weightX > 0 ? 3 : 0;
+  return (
+    (1 - weightY) * ((1 - weightX) * (data[upper] ?? 0) + weightX * (data[upper + step] ?? 0)) +
+    weightY * ((1 - weightX) * (data[lower] ?? 0) + weightX * (data[lower + step] ?? 0))
+  );
+}
+
+/** Straightens a region into the recognition model's input, with values from -1 to 1. */
+export function cropLine(image: RgbImage, region: TextRegion): ModelInput {
+  const width = getFrameCount(region) * FRAME_WIDTH_PIXELS;
+  const height = CROP_HEIGHT_PIXELS;
+  // Large text is averaged over several samples, because skipping pixels breaks thin strokes.
+  const samplesPerSide = Math.min(MAX_SAMPLES_PER_SIDE, Math.ceil(region.height / height / 1.5));
+  const sampleWeight = 2 / 255 / samplesPerSide ** 2;
+  const [cos, sin] = [Math.cos(region.angle), Math.sin(region.angle)];
+  const planes = new Float32Array(3 * width * height).fill(-1);
+
+  for (let column = 0; column < width * samplesPerSide; column++) {
+    const distance = ((column + 0.5) / (width * samplesPerSide) - 0.5) * region.length;
+    const sag = region.curvature * distance ** 2;
+    const centerX = region.x + distance * cos - sag * sin;
+    const centerY = region.y + distance * sin + sag * cos;
+    const tangent = region.angle + Math.atan(2 * region.curvature * distance);
+    const tilt = isVertical(region) ? tangent : tangent * (1 - SHEAR);
+    const [downX, downY] = [-Math.sin(tilt), Math.cos(tilt)];
+    for (let row = 0; row < height * samplesPerSide; row++) {
+      const depth =
+        (((row + 0.5) / (height * samplesPerSide) - 0.5) * region.height) /
+        Math.max(0.7, Math.cos(tangent - tilt));
+      const pixel = Math.floor(row / samplesPerSide) * width + Math.floor(column / samplesPerSide);
+      for (let plane = 0; plane < 3; plane++) {
+        const index = plane * width * height + pixel;
+        const sample = sampleBilinear(
+          image,
+          centerX + depth * downX,
+          centerY + depth * downY,
+          2 - plane,
+        );
+        planes[index] = (planes[index] ?? 0) + sample * sampleWeight;
+      }
+    }
+  }
+  return { planes, width, height };
+}

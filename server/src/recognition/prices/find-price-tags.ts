@@ -1,0 +1,69 @@
+import { greatest, sort } from "d3-array";
+import { isVertical, toRegionCoordinates } from "../geometry";
+import type { MatchedLine } from "../matching/find-words";
+import { parsePrices } from "./parse-price";
+
+const MIN_PRICE_CONFIDENCE = 0.75;
+// A tag's extent around its largest price, in heights of that price.
+const TAG_EXTENT_ABOVE = 2.5;
+const TAG_EXTENT_BELOW = 1.5;
+/** A price this much taller than the tag's others is the one that the shopper pays. */
+const DOMINANT_HEIGHT_RATIO = 1.25;
+const SALE_PATTERN = /sale|now|your/i;
+const OTHER_AMOUNT_PATTERN = /reg|was|save|off|unit|per\b|\/ ?(oz|l|ml)|\d ?for/i;
+
+export interface PriceTag {
+  /** Null when the tag has several prices and none is clearly the bottle's. */
+  priceCents: number | null;
+  priceLine: MatchedLine;
+  /** The tag's other lines, which often name the product. */
+  textLines: MatchedLine[];
+}
+
+interface PricedLine {
+  line: MatchedLine;
+  priceCents: number;
+}
+
+function isOnTag(priceLine: MatchedLine, line: MatchedLine): boolean {
+  const { x, y } = toRegionCoordinates(priceLine, line);
+  return (
+    Math.abs(x) < (priceLine.length + line.length) / 2 &&
+    y > -TAG_EXTENT_ABOVE * priceLine.height &&
+    y < TAG_EXTENT_BELOW * priceLine.height &&
+    line.height < 1.5 * priceLine.height
+  );
+}
+
+function choosePrice(prices: PricedLine[]): number | null {
+  const payablePrices = prices.filter(({ line }) => !OTHER_AMOUNT_PATTERN.test(line.text));
+  const salePrice = payablePrices.find(({ line }) => SALE_PATTERN.test(line.text));
+  if (salePrice) return salePrice.priceCents;
+  const tallest = greatest(payablePrices, ({ line }) => line.height);
+  if (!tallest) return null;
+  const isDominant = payablePrices.every(
+    ({ line, priceCents }) =>
+      priceCents === tallest.priceCents ||
+      line.height * DOMINANT_HEIGHT_RATIO < tallest.line.height,
+  );
+  return isDominant ? tallest.priceCents : null;
+}
+
+export function findPriceTags(lines: MatchedLine[]): PriceTag[] {
+  const prices = lines
+    .filter((line) => line.confidence >= MIN_PRICE_CONFIDENCE && !isVertical(line))
+    .flatMap((line) => parsePrices(line.text).map(({ priceCents }) => ({ line, priceCents })));
+  const textLines = lines.filter((line) => !prices.some((price) => price.line === line));
+  const remainingPrices = new Set(sort(prices, ({ line }) => -line.height));
+  const tags: PriceTag[] = [];
+  for (const { line: priceLine } of remainingPrices) {
+    const tagPrices = [...remainingPrices].filter(({ line }) => isOnTag(priceLine, line));
+    for (const price of tagPrices) remainingPrices.delete(price);
+    tags.push({
+      priceCents: choosePrice(tagPrices),
+      priceLine,
+      textLines: textLines.filter((line) => isOnTag(priceLine, line)),
+    });
+  }
+  return tags;
+}
