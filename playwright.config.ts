@@ -13,6 +13,7 @@ import {
 } from "./e2e/support/settings";
 
 const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
+const OUTPUT_DIRECTORY = path.join(__dirname, "test-results", API_PORT);
 const SERVER_START_TIMEOUT_MS = 600_000;
 
 function findChromium(): string {
@@ -26,7 +27,12 @@ function findChromium(): string {
 
 const apiServer = {
   command: "npm run dev --prefix server",
-  env: { DATABASE_URL, PORT: API_PORT, RESET_DATABASE: "on" },
+  env: {
+    DATABASE_URL,
+    PORT: API_PORT,
+    PHOTO_DIRECTORY: path.join(OUTPUT_DIRECTORY, "photos"),
+    RESET_DATABASE: "on",
+  },
   url: `${API_URL}/health`,
   timeout: SERVER_START_TIMEOUT_MS,
   reuseExistingServer: PREVIEW_URL !== undefined,
@@ -49,7 +55,7 @@ export default defineConfig({
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
-  outputDir: `test-results/${API_PORT}`,
+  outputDir: OUTPUT_DIRECTORY,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
