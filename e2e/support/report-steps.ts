@@ -1,0 +1,28 @@
+import { expect, type Locator, type Page } from "@playwright/test";
+
+import type { PhotoMode } from "@/lib/api/generated";
+import { MODE_LABELS } from "@/lib/review/photo-modes";
+
+import { getPhotoUrl } from "./api-driver";
+import type { AppDriver } from "./app-driver";
+
+/** Presses a mode on the Report tab. The fake camera returns the photo at `photoUrl` at once. */
+export async function takePhoto(
+  app: AppDriver,
+  mode: PhotoMode,
+  photoUrl = getPhotoUrl(mode),
+): Promise<void> {
+  const modeButton = app.page.getByRole("button", { name: `${MODE_LABELS[mode]}. ` });
+  await expect(modeButton).toBeVisible();
+  await app.updateDevice({ nextPhotoUri: photoUrl });
+  await modeButton.click();
+}
+
+/** A card in Review, named after its bottle or, while that is unknown, like "Bottle 3". */
+export function getItemCard(page: Page, name: string): Locator {
+  return page.getByRole("group", { name, exact: true });
+}
+
+export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
+  return scope.getByRole("button", { name, exact: true });
+}

@@ -1,0 +1,131 @@
+import { Image } from "expo-image";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/Button";
+import { IconButton } from "@/components/IconButton";
+import { IconCircle } from "@/components/IconCircle";
+import { ListRow } from "@/components/ListRow";
+import { useUploadQueue } from "@/contexts/upload-queue-context";
+import { useAppTheme } from "@/hooks/use-app-theme";
+import { useIsOnline } from "@/hooks/use-is-online";
+import { useNow } from "@/hooks/use-now";
+import { formatRelativeTime, joinDetails } from "@/lib/format";
+import { MODE_LABELS } from "@/lib/review/photo-modes";
+import type { QueueItem } from "@/lib/upload-queue/queue-item";
+import { radius, spacing } from "@/theme/tokens";
+import { getQueueStatus, type QueueStatus } from "./queue-status";
+import { QueueProgress } from "./QueueProgress";
+
+const THUMBNAIL_SIZES = { compact: 48, full: 72 };
+
+interface ThumbnailProps {
+  uri: string;
+  size: number;
+  status: QueueStatus;
+}
+
+function Thumbnail({ uri, size, status }: ThumbnailProps): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <View aria-hidden>
+      <Image
+        source={uri}
+        style={[
+          styles.image,
+          { width: size, height: size, backgroundColor: colors.surfaceVariant },
+        ]}
+      />
+      <View style={[styles.statusIcon, { backgroundColor: colors.surface }]}>
+        <IconCircle icon={status.icon} tone={status.tone} size={24} />
+      </View>
+    </View>
+  );
+}
+
+interface QueueRowProps {
+  item: QueueItem;
+  /** "compact" puts the actions beside the text, and "full" under it. */
+  layout: "compact" | "full";
+  onDiscard: () => void;
+}
+
+export function QueueRow({ item, layout, onDiscard }: QueueRowProps): ReactNode {
+  const { retry } = useUploadQueue();
+  const status = getQueueStatus(item, useIsOnline());
+  const subtitle = joinDetails([
+    MODE_LABELS[item.mode],
+    formatRelativeTime(item.takenAt, useNow()),
+  ]);
+  const isCompact = layout === "compact";
+  const isEditable = !item.report && !item.failure;
+  const hasProgressLine = (status.detail ?? status.progress ?? status.retryAtMs) !== undefined;
+
+  const openReview = (): void => router.push(`/review/${item.id}`);
+  const retryButton = status.action === "retry" && (
+    <Button label="Retry" variant="text" isCompact onPress={() => void retry(item.id)} />
+  );
+  const reviewButton = <Button label="Review" variant="tonal" isCompact onPress={openReview} />;
+
+  const compactActions =
+    status.action === "review" ? (
+      reviewButton
+    ) : (
+      <View style={styles.compactActions}>
+        {retryButton}
+        <IconButton
+          icon="trash-can-outline"
+          color="onSurfaceVariant"
+          accessibilityLabel="Discard photo"
+          onPress={onDiscard}
+        />
+      </View>
+    );
+
+  return (
+    <View role="listitem">
+      <ListRow
+        title={status.title}
+        subtitle={isCompact && hasProgressLine ? undefined : subtitle}
+        leading={<Thumbnail uri={item.photoUri} size={THUMBNAIL_SIZES[layout]} status={status} />}
+        trailing={isCompact && compactActions}
+        onPress={isCompact && isEditable ? openReview : undefined}
+      >
+        <QueueProgress status={status} />
+      </ListRow>
+      {!isCompact && (
+        <View style={styles.actions}>
+          <Button
+            label="Discard"
+            accessibilityLabel="Discard photo"
+            variant="text"
+            isCompact
+            onPress={onDiscard}
+          />
+          {retryButton}
+          {isEditable && reviewButton}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  image: { borderRadius: radius.field },
+  statusIcon: {
+    position: "absolute",
+    right: -6,
+    bottom: -6,
+    padding: 2,
+    borderRadius: radius.full,
+  },
+  compactActions: { flexDirection: "row", marginRight: -spacing.sm },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    paddingBottom: spacing.md,
+  },
+});
