@@ -1,5 +1,7 @@
-import { range } from "d3-array";
+import { cross, range } from "d3-array";
 import sharp from "sharp";
+import type { Point } from "../src/recognition/geometry";
+import type { Detection } from "../src/recognition/label-recognizer";
 import { BOTTLE_GRADIENTS, renderBottle, type RenderedBottle } from "./render-bottle";
 import { renderText, SANS_FONT } from "./render-text";
 
@@ -25,6 +27,14 @@ const SHELF_GRADIENTS = `
     <stop stop-opacity=".6"/><stop offset="1" stop-opacity="0"/>
   </linearGradient>`;
 
+interface Layout {
+  width: number;
+  height: number;
+  shelfYs: number[];
+  /** Where each bottle stands. */
+  bases: Point[];
+}
+
 const priceFormat = new Intl.NumberFormat("en-US", { style: "currency", currency: "USD" });
 
 function renderPriceTag(priceCents: number): string {
@@ -35,52 +45,69 @@ function renderPriceTag(priceCents: number): string {
     ${renderText(priceFormat.format(priceCents / 100), 13.9, style)}`;
 }
 
-function renderRow(bottles: RenderedBottle[], width: number, columnWidth: number): string {
+function computeLayout(bottleCount: number): Layout {
+  const rowCount = Math.min(MAX_ROW_COUNT, Math.max(1, Math.ceil(bottleCount / BOTTLES_PER_ROW)));
+  const columnCount = Math.ceil(bottleCount / rowCount);
+  const widthInColumns = columnCount + 0.3;
+  const width = Math.max(rowCount * ROW_HEIGHT * ASPECT_RATIO, widthInColumns * MIN_COLUMN_WIDTH);
+  const height = width / ASPECT_RATIO;
+  const shelfYs = range(rowCount).map(
+    (row) => height / 2 + (row + 1 - rowCount / 2) * ROW_HEIGHT - SHELF_EDGE_HEIGHT - 3,
+  );
+  const columnXs = range(columnCount).map(
+    (column) => width / 2 + ((column - (columnCount - 1) / 2) * width) / widthInColumns,
+  );
+  return {
+    width,
+    height,
+    shelfYs,
+    bases: cross(shelfYs, columnXs, (y, x) => ({ x, y })).slice(0, bottleCount),
+  };
+}
+
+function renderShelf(y: number, width: number): string {
   const grain = range(4).map(
     (index) =>
       `<path d="M0 ${6 + 3.4 * index}q${width / (3 + index)} -1.6 ${width / 2} 0t${width / 2} 0"
         fill="none" stroke="#3E2A16" stroke-opacity=".22" stroke-width=".35"/>`,
   );
-  const facings = bottles.map((bottle, columnIndex) => {
-    const x = width / 2 + (columnIndex - (bottles.length - 1) / 2) * columnWidth;
-    const tag = bottle.priceCents === null ? "" : renderPriceTag(bottle.priceCents);
-    return `<g transform="translate(${x})">${renderBottle(bottle)}${tag}</g>`;
-  });
   return `
-    <rect y="-5" width="${width}" height="8" fill="#573D24"/>
-    <rect y="3" width="${width}" height="${SHELF_EDGE_HEIGHT}" fill="url(#wood)"/>
-    <rect y="${3 + SHELF_EDGE_HEIGHT}" width="${width}" height="26" fill="url(#shadow)"/>
-    ${grain.join("")}${facings.join("")}`;
+    <g transform="translate(0 ${y})">
+      <rect y="-5" width="${width}" height="8" fill="#573D24"/>
+      <rect y="3" width="${width}" height="${SHELF_EDGE_HEIGHT}" fill="url(#wood)"/>
+      <rect y="${3 + SHELF_EDGE_HEIGHT}" width="${width}" height="26" fill="url(#shadow)"/>
+      ${grain.join("")}
+    </g>`;
 }
 
 function renderPhoto(bottles: RenderedBottle[], widthPixels: number): Promise<Buffer> {
-  const rowCount = Math.min(
-    MAX_ROW_COUNT,
-    Math.max(1, Math.ceil(bottles.length / BOTTLES_PER_ROW)),
-  );
-  const columnCount = Math.ceil(bottles.length / rowCount);
-  const width = Math.max(
-    rowCount * ROW_HEIGHT * ASPECT_RATIO,
-    (columnCount + 0.3) * MIN_COLUMN_WIDTH,
-  );
-  const height = width / ASPECT_RATIO;
+  const { width, height, shelfYs, bases } = computeLayout(bottles.length);
   const planks = range(13, width, 29).map(
     (x) => `<path d="M${x} 0v${height}" stroke="black" stroke-opacity=".2" stroke-width=".6"/>`,
   );
-  const rows = range(rowCount).map((rowIndex) => {
-    const rowBottles = bottles.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount);
-    const rowBottom = height / 2 + (rowIndex + 1 - rowCount / 2) * ROW_HEIGHT;
-    const row = renderRow(rowBottles, width, width / (columnCount + 0.3));
-    return `<g transform="translate(0 ${rowBottom - SHELF_EDGE_HEIGHT - 3})">${row}</g>`;
-  });
+  const drawings = bottles.map(
+    (bottle) =>
+      renderBottle(bottle) + (bottle.priceCents === null ? "" : renderPriceTag(bottle.priceCents)),
+  );
+  const facings = bases.map(
+    ({ x, y }, index) => `<g transform="translate(${x} ${y})">${drawings[index]}</g>`,
+  );
   const svg = `
     <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}"
       width="${widthPixels}" height="${widthPixels / ASPECT_RATIO}">
       <defs>${BOTTLE_GRADIENTS}${SHELF_GRADIENTS}</defs>
       <rect width="${width}" height="${height}" fill="url(#wall)"/>
-      ${planks.join("")}${rows.join("")}
+      ${planks.join("")}
+      ${shelfYs.map((y) => renderShelf(y, width)).join("")}
+      ${facings.join("")}
     </svg>`;
   return sharp(Buffer.from(svg.trim())).jpeg({ quality: 88 }).toBuffer();
+}
+
+/** Where `renderShelfPhoto` draws each bottle, in input order. */
+export function getShelfBoxes(bottleCount: number): Detection["box"][] {
+  const { width, height, bases } = computeLayout(bottleCount);
+  return bases.map(({ x, y }) => [(x - 24) / width, (y - 103) / height, 48 / width, 105 / height]);
 }
 
 /** Draws a JPEG of up to three shelves, with a price tag under each priced bottle. */
