@@ -8,6 +8,7 @@ import {
   type SearchableBottle,
   type SearchColumns,
 } from "./search/search-columns";
+import { computePhoneticKey } from "./typos";
 
 /** Keeps a statement under PostgreSQL's limit of 65,535 parameters. */
 const BATCH_ROW_COUNT = 1000;
@@ -38,7 +39,9 @@ export async function insertDictionaryWords(
 ): Promise<void> {
   const words = [...new Set(bottles.flatMap(listDictionaryWords))].sort();
   await sql`
-    insert into bottle_words select unnest(${words}::text[]) on conflict do nothing
+    insert into bottle_words (word, phonetic_key)
+    select * from unnest(${words}::text[], ${words.map(computePhoneticKey)}::text[])
+    on conflict do nothing
   `.execute(database);
 }
 

@@ -14,7 +14,10 @@ export function splitWords(text: string): string[] {
   const tokens = tokenizeName(
     text.replace(/(?<=\d)[\s-]*(y|yrs?|years?)\b([\s.-]*(old|o)\b)?/gi, " year "),
   );
-  return joinInitials(tokens);
+  // "J and B" equals "J&B". As the last token, "and" may be the start of a longer word.
+  return joinInitials(
+    tokens.filter((token, index) => token !== "and" || index === tokens.length - 1),
+  );
 }
 
 /** The words of a name, with abbreviations written out. */

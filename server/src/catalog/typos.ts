@@ -12,7 +12,7 @@ export function listTranspositions(word: string): string[] {
 }
 
 /** The consonants as they sound: equal for "hendrix" and "hendricks", or "rair" and "rare". */
-function computePhoneticKey(word: string): string {
+export function computePhoneticKey(word: string): string {
   return word
     .replace(/ph/g, "f")
     .replace(/x/g, "ks")

@@ -7,6 +7,9 @@ export const STOP_WORDS = createWordSet(`
   the and of in by with de no year aged proof kentucky straight whiskey flavored brand
 `);
 
+/** Words that people add to a name or leave out: "Double Black Label", "Barrel Proof Batch". */
+export const FILLER_WORDS = createWordSet("label batch edition release series finish finished");
+
 /** Words for a type of spirit. "Rye" is absent: a brand's rye is another product than its bourbon. */
 export const SPIRIT_WORDS = createWordSet(`
   whiskey bourbon scotch irish tequila mezcal rum gin vodka brandy cognac liqueur schnapps
@@ -14,8 +17,8 @@ export const SPIRIT_WORDS = createWordSet(`
 
 /** Words that the names of many brands share, so that matching them identifies no brand. */
 export const COMMON_WORDS = createWordSet(`
-  old new single double triple small batch barrel cask strength bottled bond reserve select special
-  limited edition release series private store pick finish finished malt blend blended rye oak label
+  old new single double triple small barrel cask strength bottled bond reserve select special
+  limited private store pick malt blend blended rye oak
   original black white red blue green gold silver blanco reposado anejo extra dry spiced american
   canadian distillery company
 `);

@@ -3,6 +3,7 @@ import { computeWordsKey, getIdentityWords, splitWords, stemWord } from "../prod
 import { extractSize } from "../sizes";
 import {
   COMMON_WORDS,
+  FILLER_WORDS,
   SPIRIT_WORDS,
   STANDARD_SPELLINGS,
   STOP_WORDS,
@@ -14,7 +15,7 @@ const MAX_TERM_COUNT = 16;
 const RELEASE_YEAR_PATTERN = /^20\d\d$/;
 
 /**
- * - `optional`: a stop word, an initial or a release year, which a result may lack.
+ * - `optional`: a stop word, a filler, an initial or a release year, which a result may lack.
  * - `spirit`: a type of spirit, which a bottle's category satisfies as well as its name.
  * - `common`: a number or a word that many brands use.
  * - `distinctive`: any other word.
@@ -45,9 +46,8 @@ function removeSpaces(phrase: string): string {
 }
 
 function classifyWord(word: string, index: number): TermKind {
-  if (STOP_WORDS.has(word) || /^[a-z]$/.test(word) || RELEASE_YEAR_PATTERN.test(word)) {
-    return "optional";
-  }
+  if (STOP_WORDS.has(word) || FILLER_WORDS.has(word)) return "optional";
+  if (/^[a-z]$/.test(word) || RELEASE_YEAR_PATTERN.test(word)) return "optional";
   if (SPIRIT_WORDS.has(word)) return "spirit";
   if (word.split(" ").some((part) => COMMON_WORDS.has(part))) return "common";
   // A number or two letters can name a brand only at the start: "1792", "JW Blue".

@@ -1,73 +1,124 @@
+import { pairs } from "d3-array";
 import { sql, type RawBuilder } from "kysely";
+import { isNumber } from "../normalize-name";
 import { STANDARD_SIZE_ML } from "../sizes";
 import type { ParsedQuery, SearchTerm } from "./parse-query";
 import { formatAllForms, formatAnyOf, formatTypedForms, hasWords } from "./text-query";
+
+const MAX_SHORT_WORD_LENGTH = 2;
 
 /** A matched term outweighs the bottle's source, which outweighs how the term was matched. */
 const POINTS = {
   wholeWord: 22,
   prefix: 20,
+  shortPrefix: 12,
   alternative: 18,
-  fact: 16,
+  outsideName: 16,
   initial: 4,
-  stopWord: 0.5,
+  optionalWord: 0.5,
+  adjacentWords: 2,
 
   requestedSize: 10.5,
   bundled: 10,
   otherSize: -10,
 
+  wholeNickname: 16,
   wholeName: 6,
+  wholeBrand: 7,
   brandFirst: 5,
-  flagship: 3,
+
   allocatedFlagship: 4,
-  perNameCharacter: -0.05,
+  flagship: 3,
+  wellKnown: 0.7,
+  perNameCharacter: -0.1,
 };
 
+type Score = RawBuilder<number>;
+
 /** The points of the first case whose condition holds, or 0. */
-function scoreFirstCase(...cases: [RawBuilder<unknown>, number][]): RawBuilder<number> {
-  const branches = cases.map(
-    ([condition, points]) => sql`when ${condition} then ${sql.lit(points)}`,
-  );
-  return sql`case ${sql.join(branches, sql` `)} else 0::real end`;
+function scoreFirstCase(...cases: [RawBuilder<unknown>, number][]): Score {
+  const branches = cases.map(([condition, points]) => sql`when ${condition} then ${points}::real`);
+  return sql`case ${sql.join(branches, sql` `)} else 0 end`;
 }
 
-function scoreTerm(term: SearchTerm): RawBuilder<number> {
-  const hasPrefix = hasWords("nameWords", formatTypedForms(term));
-  const hasFact = hasWords("searchWords", formatAllForms(term));
-  if (term.kind === "spirit") return scoreFirstCase([hasFact, POINTS.fact]);
+function scoreTerm(term: SearchTerm): Score {
+  const isPrefix = hasWords("nameWords", formatTypedForms(term));
+  const isAnywhere = hasWords("searchWords", formatAllForms(term));
+  if (term.kind === "spirit") return scoreFirstCase([isAnywhere, POINTS.outsideName]);
   if (term.kind === "optional") {
-    return scoreFirstCase([hasPrefix, term.word.length === 1 ? POINTS.initial : POINTS.stopWord]);
+    return scoreFirstCase([
+      isPrefix,
+      term.word.length === 1 ? POINTS.initial : POINTS.optionalWord,
+    ]);
+  }
+  const isWholeWord = hasWords("nameWords", formatAnyOf(term.spellings));
+  if (term.word.length <= MAX_SHORT_WORD_LENGTH) {
+    const wholeForms = formatAnyOf([...term.spellings, ...term.alternatives]);
+    return scoreFirstCase(
+      [isWholeWord, POINTS.wholeWord],
+      [hasWords("searchWords", wholeForms), POINTS.outsideName],
+      [isPrefix, POINTS.shortPrefix],
+    );
   }
   return scoreFirstCase(
-    [hasWords("nameWords", formatAnyOf(term.spellings)), POINTS.wholeWord],
-    [hasPrefix, POINTS.prefix],
+    [isWholeWord, POINTS.wholeWord],
+    [isPrefix, POINTS.prefix],
     [hasWords("nameWords", formatAllForms(term)), POINTS.alternative],
-    [hasFact, POINTS.fact],
+    [isAnywhere, POINTS.outsideName],
   );
 }
 
-/** How well a row of `bottles` answers the query; higher is better. */
-export function computeRelevance({ terms, sizeMl, wordsKey }: ParsedQuery): RawBuilder<number> {
-  const firstTerms = terms.filter((term) => term.kind !== "optional").slice(0, 1);
-  const scores = [
-    ...terms.map(scoreTerm),
-    ...firstTerms.map((term) =>
-      scoreFirstCase([hasWords("brandWords", formatAllForms(term)), POINTS.brandFirst]),
-    ),
-    scoreFirstCase(
-      [sql`size_ml = ${sizeMl} and size_ml <> ${STANDARD_SIZE_ML}`, POINTS.requestedSize],
-      [sql`source = 'bundled'`, POINTS.bundled],
-      [sql`size_ml <> ${STANDARD_SIZE_ML}`, POINTS.otherSize],
-    ),
-    scoreFirstCase([
-      sql`product_key = ${wordsKey} or ${wordsKey} = any(nickname_keys)`,
-      POINTS.wholeName,
-    ]),
+function scoreWordOrder({ terms }: ParsedQuery): Score[] {
+  return pairs(terms)
+    .filter((pair) => pair.every((term) => term.kind !== "spirit" && !isNumber(term.word)))
+    .map(([first, second]) => hasWords("searchWords", first.word + second.word))
+    .map((isAdjacent) => scoreFirstCase([isAdjacent, POINTS.adjacentWords]));
+}
+
+function scoreWholeName({ wordsKey }: ParsedQuery): Score {
+  return scoreFirstCase(
+    [sql`${wordsKey} = any(nickname_keys)`, POINTS.wholeNickname],
+    [sql`${wordsKey} = product_key`, POINTS.wholeName],
+  );
+}
+
+function scoreBrand({ terms, brandKeys }: ParsedQuery): Score {
+  const firstTerm = terms.find(({ kind }) => kind === "distinctive" || kind === "common");
+  return scoreFirstCase(
+    [sql`brand_key = any(${brandKeys})`, POINTS.wholeBrand],
+    [firstTerm ? hasWords("brandWords", formatAllForms(firstTerm)) : sql`false`, POINTS.brandFirst],
+  );
+}
+
+/** A bundled bottle has its product's standard size, whatever that is. */
+function scoreSize({ sizeMl }: ParsedQuery): Score {
+  return scoreFirstCase(
+    [sql`size_ml = ${sizeMl} and size_ml <> ${STANDARD_SIZE_ML}`, POINTS.requestedSize],
+    [sql`source = 'bundled'`, POINTS.bundled],
+    [sql`size_ml <> ${STANDARD_SIZE_ML}`, POINTS.otherSize],
+  );
+}
+
+function scoreProminence(): Score[] {
+  return [
     scoreFirstCase(
       [sql`is_flagship and is_allocated`, POINTS.allocatedFlagship],
       [sql`is_flagship`, POINTS.flagship],
     ),
+    scoreFirstCase([sql`nicknames <> '{}' or label_phrases <> '{}'`, POINTS.wellKnown]),
     sql`length(product_key) * ${POINTS.perNameCharacter}::real`,
+  ];
+}
+
+/** How well a row of `bottles` answers the query; higher is better. */
+export function computeRelevance(query: ParsedQuery): Score {
+  const scores = [
+    ...query.terms.map(scoreTerm),
+    ...scoreWordOrder(query),
+    scoreWholeName(query),
+    scoreBrand(query),
+    scoreSize(query),
+    ...scoreProminence(),
   ];
   return sql`${sql.join(scores, sql` + `)}`;
 }

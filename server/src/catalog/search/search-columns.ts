@@ -48,7 +48,10 @@ export function computeSearchColumns(bottle: SearchableBottle): SearchColumns {
   const { name, brand, category, proof, nicknames = [], labelPhrases = [] } = bottle;
   const names = [name, ...nicknames];
   const firstWords = names.flatMap((text) => splitWords(text).slice(0, 1));
-  const nameWords = [brand, ...names].flatMap(listLexemes);
+  const nameWords = [brand, name].flatMap((text) => [
+    ...splitWords(text),
+    ...getStandardWords(text),
+  ]);
   const factWords = [
     ...labelPhrases.flatMap(getStandardWords),
     ...(category === "other" ? [] : [category]),
@@ -61,7 +64,7 @@ export function computeSearchColumns(bottle: SearchableBottle): SearchColumns {
     brandKey: getIdentityWords(brand).join(""),
     brandWords: [...listLexemes(brand), ...firstWords].join(" "),
     nameWords: nameWords.join(" "),
-    searchWords: [...nameWords, ...factWords].join(" "),
+    searchWords: [...[brand, ...names].flatMap(listLexemes), ...factWords].join(" "),
   };
 }
 
