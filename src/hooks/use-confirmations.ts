@@ -11,6 +11,7 @@ import type { Coordinates } from "@/lib/coordinates";
 import { playSuccessHaptic } from "@/lib/haptics";
 import { PositionError } from "@/lib/position-error";
 import { invalidateServerQueries } from "@/lib/query-invalidation";
+import { isPrecisePosition } from "@/lib/store-proximity";
 import { useLocationPermission } from "./use-permissions";
 import { updateCachedSighting } from "./use-sightings";
 
@@ -37,7 +38,7 @@ export function useConfirmSighting(): UseMutationResult<
     if (status === "approximate") throw new PositionError("approximate");
     if (status !== "granted") throw new PositionError("denied");
     const position = await location.getPosition();
-    if (!position) throw new PositionError("noFix");
+    if (!position || !isPrecisePosition(position)) throw new PositionError("noFix");
     return { lat: position.lat, lng: position.lng };
   }
 

@@ -9,11 +9,12 @@ function getOffset(scale: number, focus: number): number {
 export function getCoverBounds(
   photo: Pick<SightingPhoto, "width" | "height" | "box">,
   frameAspectRatio: number,
+  zoom = 1,
 ): Box {
   const [x = 0, y = 0, width = 1, height = 1] = photo.box ?? [];
   const photoAspectRatio = photo.width / photo.height;
-  const widthScale = Math.max(1, photoAspectRatio / frameAspectRatio);
-  const heightScale = Math.max(1, frameAspectRatio / photoAspectRatio);
+  const widthScale = zoom * Math.max(1, photoAspectRatio / frameAspectRatio);
+  const heightScale = zoom * Math.max(1, frameAspectRatio / photoAspectRatio);
   return [
     getOffset(widthScale, x + width / 2),
     getOffset(heightScale, y + height / 2),

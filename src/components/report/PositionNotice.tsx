@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Notice } from "@/components/Notice";
 import { useLocationPermission } from "@/hooks/use-permissions";
 import { usePosition } from "@/hooks/use-position";
-import { isPrecisePosition } from "@/lib/review/store-choice";
+import { isPrecisePosition } from "@/lib/store-proximity";
 
 /** Warns, before the photo is taken, that the device has no position or only a rough one. */
 export function PositionNotice(): ReactNode {

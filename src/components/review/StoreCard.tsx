@@ -10,8 +10,7 @@ import { ErrorNotice } from "@/components/ErrorNotice";
 import { useNearbyStores } from "@/hooks/use-stores";
 import { getPageItems } from "@/lib/paging";
 import type { StoreChoice } from "@/lib/review/draft";
-import { isPrecisePosition } from "@/lib/review/store-choice";
-import { isAtStore } from "@/lib/store-proximity";
+import { isAtStore, isPrecisePosition } from "@/lib/store-proximity";
 import { MARKED_CARD_STYLE } from "./marked-card-style";
 import { StorePicker } from "./StorePicker";
 

@@ -1,16 +1,10 @@
 import type { Position } from "@/adapters/location";
 import type { Store } from "@/lib/api/generated";
-import { isAtStore } from "@/lib/store-proximity";
+import { isAtStore, isPrecisePosition } from "@/lib/store-proximity";
 
 import type { StoreChoice } from "./draft";
 
 const MAX_PRESELECTION_DISTANCE_METERS = 150;
-const MAX_ACCURACY_METERS = 300;
-
-/** False if the fix is too rough to tell whether the user is at a store. */
-export function isPrecisePosition({ accuracyMeters }: Position): boolean {
-  return accuracyMeters === null || accuracyMeters <= MAX_ACCURACY_METERS;
-}
 
 /** The store that `position` is in, if any. `stores` are sorted by their distance from it. */
 export function findCurrentStore([nearestStore]: Store[], position: Position): Store | null {

@@ -10,7 +10,7 @@ import { useLocationPermission } from "@/hooks/use-permissions";
 import { usePosition } from "@/hooks/use-position";
 import { useStoreSightings } from "@/hooks/use-sightings";
 import { useStore } from "@/hooks/use-stores";
-import { isAtStore } from "@/lib/store-proximity";
+import { isAtStore, isPrecisePosition } from "@/lib/store-proximity";
 
 export default function StoreScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -19,7 +19,8 @@ export default function StoreScreen(): ReactNode {
   const { status: permissionStatus } = useLocationPermission();
   const { position, refreshPosition } = usePosition();
   // Without a position, the store's distance is measured from home.
-  const hasPrecisePosition = permissionStatus === "granted" && position !== null;
+  const hasPrecisePosition =
+    permissionStatus === "granted" && position !== null && isPrecisePosition(position);
 
   function refreshStore(): Promise<unknown> {
     return Promise.all([storeQuery.refetch(), refreshPosition()]);
