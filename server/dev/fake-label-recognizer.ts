@@ -4,12 +4,13 @@ import type {
   LabelRecognizer,
   PhotoMode,
 } from "../src/recognition/label-recognizer";
+import { getShelfBoxes } from "./render-photo";
 
 export const FAKE_SCENARIOS = ["fixed", "eighteen", "unknown_label", "empty", "failure"] as const;
 type FakeScenario = (typeof FAKE_SCENARIOS)[number];
 
 const OVER_LIMIT_DETECTION_COUNT = 18;
-const MAX_COLUMN_COUNT = 6;
+const SINGLE_BOX: Detection["box"] = [0.2, 0.05, 0.6, 0.8];
 
 interface Reading {
   label: string;
@@ -34,14 +35,6 @@ const FIXED_READINGS: Reading[] = [
   createReading("Sazerac Rye", 3299, 0.88),
 ];
 
-/** Spreads the boxes over the photo in rows. */
-function getGridBox(index: number, count: number): Detection["box"] {
-  const columnCount = Math.min(count, MAX_COLUMN_COUNT);
-  const [width, height] = [1 / columnCount, 1 / Math.ceil(count / columnCount)];
-  const [column, row] = [index % columnCount, Math.floor(index / columnCount)];
-  return [(column + 0.1) * width, (row + 0.15) * height, 0.8 * width, 0.65 * height];
-}
-
 /** Ignores the image and returns the fixed detections of its scenario. */
 export class FakeLabelRecognizer implements LabelRecognizer {
   scenario: FakeScenario = "fixed";
@@ -53,6 +46,7 @@ export class FakeLabelRecognizer implements LabelRecognizer {
 
   async recognizePhoto(_image: Buffer, mode: PhotoMode): Promise<Detection[]> {
     const readings = mode === "single" ? this.listReadings().slice(0, 1) : this.listReadings();
+    const boxes = mode === "shelf" ? getShelfBoxes(readings.length) : [];
     return readings.map(({ candidateNames, ...reading }, index) => {
       const candidates = candidateNames.flatMap(
         (name) => this.bottles.find((bottle) => bottle.name === name) ?? [],
@@ -61,7 +55,7 @@ export class FakeLabelRecognizer implements LabelRecognizer {
         ...reading,
         brand: candidates[0]?.brand ?? null,
         proof: candidates[0]?.proof ?? null,
-        box: getGridBox(index, readings.length),
+        box: boxes[index] ?? SINGLE_BOX,
         candidateIds: candidates.map((bottle) => bottle.id),
       };
     });

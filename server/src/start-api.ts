@@ -7,8 +7,9 @@ import { OperatorError } from "./operator-error";
 export async function startApi(
   { fetch }: Pick<Hono, "fetch">,
   port: number,
+  hostname?: string,
 ): Promise<() => Promise<void>> {
-  const server = serve({ fetch, port });
+  const server = serve({ fetch, port, hostname });
   await once(server, "listening").catch((cause: Error) => {
     throw new OperatorError(`Set PORT to a free port (${cause.message}).`, { cause });
   });
