@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View, type TextInput } from "react-native";
 import { BottlePicker } from "@/components/bottle/BottlePicker";
+import { NearbyFeed } from "@/components/feed/NearbyFeed";
 import { NearbyTabHeader } from "@/components/NearbyTabHeader";
 import { Screen } from "@/components/Screen";
 import { AttachBarcodePicker } from "@/components/search/AttachBarcodePicker";
@@ -49,7 +50,9 @@ export default function SearchScreen(): ReactNode {
       <View style={styles.categories}>
         <CategoryFilter category={category} onChange={setCategory} />
       </View>
-      {text.trim() === "" ? null : (
+      {text.trim() === "" ? (
+        <NearbyFeed category={category} />
+      ) : (
         <BottleSearchList
           text={text}
           category={category}
