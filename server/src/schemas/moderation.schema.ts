@@ -1,11 +1,12 @@
 import { z } from "@hono/zod-openapi";
 import { bottleSchema } from "./bottle.schema";
-import { idSchema, timestampSchema } from "./common.schema";
-import { flagReasonSchema, sightingSchema } from "./sighting.schema";
+import { allowNull, idSchema, timestampSchema } from "./common.schema";
+import { flagReasonSchema, sightingPhotoSchema, sightingSchema } from "./sighting.schema";
 
 export const flaggedSightingSchema = z
   .object({
     sighting: sightingSchema,
+    photo: allowNull(sightingPhotoSchema),
     reasons: z.array(flagReasonSchema).describe("One for each unresolved flag."),
     firstFlaggedAt: timestampSchema,
     isReporterSuspended: z.boolean(),

@@ -63,19 +63,19 @@ const confirmationSchema = z
   .openapi("Confirmation");
 export type Confirmation = z.infer<typeof confirmationSchema>;
 
+export const sightingPhotoSchema = z
+  .object({
+    id: idSchema,
+    mode: photoModeSchema,
+    width: z.int(),
+    height: z.int(),
+    box: allowNull(boxSchema),
+  })
+  .openapi("SightingPhoto");
+
 export const sightingDetailSchema = sightingSchema
   .extend({
-    photo: allowNull(
-      z
-        .object({
-          id: idSchema,
-          mode: photoModeSchema,
-          width: z.int(),
-          height: z.int(),
-          box: allowNull(boxSchema),
-        })
-        .openapi("SightingPhoto"),
-    ),
+    photo: allowNull(sightingPhotoSchema),
     reportedPriceCents: z.int().nullable().describe("The reporter's price."),
     confirmations: z
       .array(confirmationSchema)

@@ -5,6 +5,7 @@ import type { FlagReason } from "../database/generated/schema";
 import { fetchPage } from "../database/paging";
 import type { Page, PageQuery } from "../schemas/common.schema";
 import type { FlaggedSighting } from "../schemas/moderation.schema";
+import { selectSightingPhoto } from "./sighting-detail.service";
 import { hideSighting, lockSighting, restoreSighting } from "./sighting-status.service";
 import { getSightings } from "./sighting.service";
 import type { Viewer } from "./viewer";
@@ -23,6 +24,7 @@ export async function listFlaggedSightings(
     .selectFrom("flags")
     .select([
       "sightingId",
+      selectSightingPhoto("flags.sightingId").as("photo"),
       sql<FlagReason[]>`json_agg(reason order by created_at)`.as("reasons"),
       sql<Date>`min(created_at)`.as("firstFlaggedAt"),
       isReporterSuspended.as("isReporterSuspended"),

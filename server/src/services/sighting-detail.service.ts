@@ -1,4 +1,4 @@
-import { jsonObjectFrom } from "kysely/helpers/postgres";
+import { sql, type RawBuilder } from "kysely";
 import type { Context } from "../context";
 import type { Confirmation, SightingDetail } from "../schemas/sighting.schema";
 import { selectPublicIdentity } from "./block.service";
@@ -7,6 +7,17 @@ import { getSightings } from "./sighting.service";
 import type { Viewer } from "./viewer";
 
 const MAX_CONFIRMATION_COUNT = 100;
+
+/** The photo of the sighting whose id is in `sightingIdColumn`, with its bottle's box. */
+export function selectSightingPhoto(sightingIdColumn: string): RawBuilder<SightingDetail["photo"]> {
+  return sql`(
+    select to_json(fields) from (
+      select photos.id, mode, width, height, box
+      from sightings as sighting join photos on photos.id = sighting.photo_id
+      where sighting.id = ${sql.ref(sightingIdColumn)}
+    ) as fields
+  )`;
+}
 
 async function listConfirmations(
   { database }: Context,
@@ -32,10 +43,6 @@ function getDetailFields(
   return database
     .selectFrom("sightings")
     .select((eb) => {
-      const photo = eb
-        .selectFrom("photos")
-        .select(["photos.id", "mode", "width", "height", "sightings.box"])
-        .whereRef("photos.id", "=", "sightings.photoId");
       // The direct successor may itself be superseded or hidden.
       const newestSuccessor = eb
         .selectFrom("sightings as newer")
@@ -54,7 +61,7 @@ function getDetailFields(
         .where("flags.userId", "=", viewer.user.id);
       return [
         "reportedPriceCents",
-        jsonObjectFrom(photo).as("photo"),
+        selectSightingPhoto("sightings.id").as("photo"),
         newestSuccessor.as("supersededById"),
         eb.exists(ownFlag).$castTo<boolean>().as("hasFlagged"),
       ];
