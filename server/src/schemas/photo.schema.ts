@@ -5,6 +5,14 @@ import { acceptNumericText, idSchema, latSchema, lngSchema } from "./common.sche
 
 export const MAX_DETECTION_COUNT = 15;
 
+const instantSchema = z
+  .union([
+    z.iso.datetime({ offset: true }),
+    z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
+  ])
+  .transform((text) => new Date(text))
+  .openapi({ type: "string", format: "date-time" });
+
 export const photoModeSchema = z.enum(PHOTO_MODES).openapi("PhotoMode");
 export const boxSchema = z
   .array(z.number())
@@ -21,7 +29,7 @@ export const newPhotoSchema = imageUploadSchema.extend({
   mode: photoModeSchema,
   lat: acceptNumericText(latSchema),
   lng: acceptNumericText(lngSchema),
-  takenAt: z.iso.datetime({ offset: true }).transform((text) => new Date(text)),
+  takenAt: instantSchema,
 });
 export type NewPhoto = z.infer<typeof newPhotoSchema>;
 

@@ -43,6 +43,7 @@ export async function normalizeImage(file: File): Promise<Jpeg> {
       `file has ${file.size} bytes; the limit is ${MAX_PHOTO_BYTES}`,
     );
   }
+  if (file.size === 0) throw new ApiError("photo_unsupported", "file is empty");
   const image = sharp(await file.arrayBuffer(), { failOn: "error", limitInputPixels: false });
   const { format, width, height } = await image.metadata().catch(throwUnsupportedError);
   if (!ACCEPTED_FORMATS.includes(format)) {

@@ -64,14 +64,16 @@ async function createTestServer() {
 /** The current test's app and the stand-ins behind it. */
 export let server: Awaited<ReturnType<typeof createTestServer>>;
 
+/** One statement, so that foreign keys are checked after every table is empty. */
 async function emptyTables() {
-  const { rows } = await sql<{ tableNames: string }>`
-    select string_agg(tablename, ', ') as table_names from pg_tables
+  const { rows } = await sql<{ tableName: string }>`
+    select tablename as table_name from pg_tables
     where schemaname = 'public' and tablename not like 'kysely%' and tablename <> 'catalog_version'
   `.execute(connection.database);
-  await sql
-    .raw(`truncate ${rows[0]?.tableNames}, graphile_worker._private_jobs`)
-    .execute(connection.database);
+  const deletions = rows.map(
+    ({ tableName }) => `deleted_${tableName} as (delete from ${tableName})`,
+  );
+  await connection.pool.query(`with ${deletions.join()} delete from graphile_worker._private_jobs`);
 }
 
 beforeAll(async () => {
