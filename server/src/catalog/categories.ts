@@ -12,3 +12,5 @@ export const BOTTLE_CATEGORIES = [
 ] as const;
 
 export type BottleCategory = (typeof BOTTLE_CATEGORIES)[number];
+
+export const WHISKEY_CATEGORIES: readonly BottleCategory[] = ["bourbon", "rye", "scotch", "irish"];

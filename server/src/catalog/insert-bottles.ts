@@ -2,6 +2,7 @@ import { sql, type Insertable, type Selectable } from "kysely";
 import type { Database } from "../database/connect";
 import type { Bottles } from "../database/generated/schema";
 import { acquireKeyLocks } from "../database/locks";
+import { splitIntoBatches } from "./batches";
 import {
   computeSearchColumns,
   listDictionaryWords,
@@ -10,30 +11,23 @@ import {
 } from "./search/search-columns";
 import { computePhoneticKey } from "./typos";
 
-/** Keeps a statement under PostgreSQL's limit of 65,535 parameters. */
-const BATCH_ROW_COUNT = 1000;
-
 export type BottleRow = Selectable<Bottles>;
 export type NewBottleRow = Omit<Insertable<Bottles>, keyof SearchColumns>;
 
-/** What all sizes of a product share. */
-export const PRODUCT_COLUMNS = [
-  "name",
-  "brand",
-  "category",
-  "proof",
-  "isAllocated",
-  "isFlagship",
-  "nicknames",
-  "labelPhrases",
-] as const;
+export type ProductFacts = SearchableBottle & Pick<NewBottleRow, "isAllocated" | "isFlagship">;
 
-/** Serializes the transactions that check for a duplicate and then add a bottle. */
+/** What all sizes of a product share. */
+export function getProductFacts(bottle: ProductFacts): ProductFacts {
+  const { name, brand, category, proof, isAllocated, isFlagship, nicknames, labelPhrases } = bottle;
+  return { name, brand, category, proof, isAllocated, isFlagship, nicknames, labelPhrases };
+}
+
+/** Serializes the transactions that check for a duplicate and then add a bottle or a barcode. */
 export function lockCatalog(transaction: Database): Promise<void> {
   return acquireKeyLocks(transaction, ["catalog"]);
 }
 
-export async function insertDictionaryWords(
+async function insertDictionaryWords(
   database: Database,
   bottles: SearchableBottle[],
 ): Promise<void> {
@@ -51,10 +45,8 @@ export async function insertBottles(
   bottles: NewBottleRow[],
 ): Promise<BottleRow[]> {
   const insertedRows: BottleRow[] = [];
-  for (let offset = 0; offset < bottles.length; offset += BATCH_ROW_COUNT) {
-    const rows = bottles
-      .slice(offset, offset + BATCH_ROW_COUNT)
-      .map((bottle) => ({ ...bottle, ...computeSearchColumns(bottle) }));
+  for (const batch of splitIntoBatches(bottles)) {
+    const rows = batch.map((bottle) => ({ ...bottle, ...computeSearchColumns(bottle) }));
     insertedRows.push(
       ...(await database.insertInto("bottles").values(rows).returningAll().execute()),
     );
@@ -67,4 +59,18 @@ export async function insertBottle(database: Database, bottle: NewBottleRow): Pr
   const [row] = await insertBottles(database, [bottle]);
   if (!row) throw new Error(`inserting bottle "${bottle.name}" returned no row`);
   return row;
+}
+
+/** Replaces the facts of the bottles, and the columns and words that are derived from them. */
+export async function updateBottles(
+  database: Database,
+  bottleIds: string[],
+  facts: ProductFacts,
+): Promise<void> {
+  await database
+    .updateTable("bottles")
+    .set({ ...facts, ...computeSearchColumns(facts) })
+    .where("id", "in", bottleIds)
+    .execute();
+  await insertDictionaryWords(database, [facts]);
 }

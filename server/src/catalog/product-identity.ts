@@ -30,10 +30,19 @@ export function stemWord(word: string): string {
   return word.replace(/(?<=[a-z]{3})s+$/, "");
 }
 
+/** In "Rum Cask", the word names a finish and not the spirit. */
+function isSpiritWord(word: string, index: number, words: string[]): boolean {
+  const followingText = words.slice(index + 1).join(" ");
+  return (
+    SPIRIT_WORDS.has(word) &&
+    !/^(finish|(cask|barrel)(?! (strength|proof|select)))/.test(followingText)
+  );
+}
+
 /** The words that tell a product from others of its spirit type. */
 export function getIdentityWords(text: string): string[] {
   return getStandardWords(text)
-    .filter((word) => !STOP_WORDS.has(word) && !SPIRIT_WORDS.has(word))
+    .filter((word, index, words) => !STOP_WORDS.has(word) && !isSpiritWord(word, index, words))
     .map(stemWord);
 }
 
@@ -59,7 +68,7 @@ export function computeProductKey(product: Product): string {
 }
 
 export function getSpiritWords(text: string): string[] {
-  return getStandardWords(text).filter((word) => SPIRIT_WORDS.has(word));
+  return getStandardWords(text).filter(isSpiritWord);
 }
 
 /** False for a brand's gin and its vodka, and for its peach brandy and its peach schnapps. */

@@ -27,3 +27,11 @@ export function extractSize(text: string): { text: string; sizeMl: number | null
   }
   return { text: remainingText, sizeMl };
 }
+
+/** No requested size matches any, and a stored bottle without a size has the standard one. */
+export function isSameSize(
+  requestedMl: number | null,
+  storedMl: number | null | undefined,
+): boolean {
+  return requestedMl === null || requestedMl === (storedMl ?? STANDARD_SIZE_ML);
+}

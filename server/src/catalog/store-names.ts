@@ -1,15 +1,17 @@
 import { distance } from "fastest-levenshtein";
 import { tokenizeName } from "./normalize-name";
+import { createWordSet } from "./vocabulary";
 
-const GENERIC_WORDS = new Set(
-  "the and liquor liquors wine wines spirit spirits beer beverage beverages store shop inc llc".split(
-    " ",
-  ),
+const GENERIC_WORDS = createWordSet(
+  "the and liquor liquors wine wines spirit spirits beer beverage beverages store shop inc llc",
+);
+const ABBREVIATIONS = new Map(
+  Object.entries({ street: "st", saint: "st", avenue: "ave", road: "rd", mount: "mt" }),
 );
 const CHARACTERS_PER_TYPO = 6;
 
 function getDistinctiveWords(name: string): string[] {
-  const words = tokenizeName(name);
+  const words = tokenizeName(name).map((word) => ABBREVIATIONS.get(word) ?? word);
   const distinctiveWords = words.filter((word) => !GENERIC_WORDS.has(word));
   return distinctiveWords.length > 0 ? distinctiveWords : words;
 }
@@ -18,6 +20,8 @@ function getDistinctiveWords(name: string): string[] {
 export function isSameStoreName(firstName: string, secondName: string): boolean {
   const firstWords = getDistinctiveWords(firstName);
   const secondWords = getDistinctiveWords(secondName);
+  // A name in another script has no tokens.
+  if (firstWords.length === 0 || secondWords.length === 0) return firstName === secondName;
   const sharedWordCount = firstWords.filter((word) => secondWords.includes(word)).length;
   if (sharedWordCount >= Math.min(firstWords.length, secondWords.length)) return true;
   const [firstText, secondText] = [firstWords.join(""), secondWords.join("")];

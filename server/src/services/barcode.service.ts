@@ -1,10 +1,12 @@
 import { ApiError } from "../api-error";
+import { lockCatalog } from "../catalog/insert-bottles";
 import { runTransaction, type Context } from "../context";
 import { readBarcodes } from "../recognition/read-barcodes";
 import { resolveBottleId } from "./bottle.service";
 import { normalizeImage } from "./image.service";
 import { enforceRateLimit } from "./rate-limit.service";
 
+/** Does nothing if the bottle has the barcode already. Call it holding the catalog's lock. */
 export async function insertBarcode(
   { database }: Context,
   bottleId: string,
@@ -35,6 +37,7 @@ export async function attachBarcode(
 ): Promise<void> {
   await enforceRateLimit(context, "barcodesPerUser", userId);
   await runTransaction(context, async (transaction) => {
+    await lockCatalog(transaction.database);
     await insertBarcode(transaction, await resolveBottleId(transaction, bottleId), upc);
   });
 }

@@ -1,12 +1,12 @@
 import { ApiError } from "../api-error";
 import {
+  getProductFacts,
   insertBottle,
   lockCatalog,
-  PRODUCT_COLUMNS,
   type NewBottleRow,
 } from "../catalog/insert-bottles";
 import { computeProductKey, isSameProduct, type Product } from "../catalog/product-identity";
-import { extractSize, STANDARD_SIZE_ML } from "../catalog/sizes";
+import { extractSize, isSameSize } from "../catalog/sizes";
 import { runTransaction, type Context } from "../context";
 import type { BottleDetail, NewBottle } from "../schemas/bottle.schema";
 import { insertBarcode } from "./barcode.service";
@@ -14,7 +14,6 @@ import { getBottleDetail, resolveBottleId } from "./bottle.service";
 import { enforceRateLimit } from "./rate-limit.service";
 import type { Viewer } from "./viewer";
 
-/** A null `sizeMl` matches any size, and a stored bottle without a size has the standard one. */
 async function findExistingBottleId(
   { database }: Context,
   product: Product,
@@ -30,7 +29,7 @@ async function findExistingBottleId(
     .orderBy("createdAt")
     .execute();
   const existing = candidates
-    .filter((candidate) => sizeMl === null || sizeMl === (candidate.sizeMl ?? STANDARD_SIZE_ML))
+    .filter((candidate) => isSameSize(sizeMl, candidate.sizeMl))
     .find((candidate) => variants.some((variant) => isSameProduct(variant, candidate)));
   return existing?.mergedInto ?? existing?.id;
 }
@@ -72,13 +71,13 @@ export async function resolveBottleSize(
   bottleId: string,
   sizeMl: number,
 ): Promise<BottleDetail> {
-  const { id, ...bottle } = await context.database
+  const bottle = await context.database
     .selectFrom("bottles")
-    .select(["id", "sizeMl", ...PRODUCT_COLUMNS])
+    .selectAll()
     .where("id", "=", await resolveBottleId(context, bottleId))
     .executeTakeFirstOrThrow();
   const existingId =
-    bottle.sizeMl === sizeMl ? id : await findExistingBottleId(context, bottle, sizeMl);
+    bottle.sizeMl === sizeMl ? bottle.id : await findExistingBottleId(context, bottle, sizeMl);
   if (existingId) return getBottleDetail(context, viewer, existingId);
 
   await enforceRateLimit(context, "bottlesPerUser", viewer.user.id);
@@ -86,7 +85,7 @@ export async function resolveBottleSize(
     await lockCatalog(transaction.database);
     const sizeId =
       (await findExistingBottleId(transaction, bottle, sizeMl)) ??
-      (await insertUserBottle(transaction, viewer, { ...bottle, sizeMl }));
+      (await insertUserBottle(transaction, viewer, { ...getProductFacts(bottle), sizeMl }));
     return getBottleDetail(transaction, viewer, sizeId);
   });
 }

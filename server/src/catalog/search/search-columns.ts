@@ -1,3 +1,4 @@
+import { WHISKEY_CATEGORIES } from "../categories";
 import { isNumber } from "../normalize-name";
 import {
   computeProductKey,
@@ -8,7 +9,6 @@ import {
   type Product,
 } from "../product-identity";
 
-const WHISKEY_CATEGORIES = ["bourbon", "rye", "scotch", "irish"];
 const JOINED_WORD_COUNTS = [2, 3];
 
 export interface SearchableBottle extends Product {

@@ -92,6 +92,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       address_line text not null default '',
       -- The name is a chain's label for the branch, such as its town, until a file gives the real one.
       has_branch_name boolean not null default false,
+      -- Mapped, or published by the chain. A license list's geocoded point can be kilometers off.
+      has_exact_position boolean not null default false,
       is_user_created boolean not null default false,
       is_verified boolean not null default true,
       created_by uuid references users on delete set null

@@ -1,0 +1,19 @@
+import { rollup } from "d3-array";
+import { getIdentityWords, type Product } from "../../catalog/product-identity";
+
+const MIN_BRAND_COUNT = 4;
+
+/** The words that several brands use to name a variant: flavors, casks, colors and grades. */
+export function findDescriptiveWords(products: Product[]): ReadonlySet<string> {
+  const uses = products.flatMap(({ name, brand }) =>
+    getIdentityWords(name.replace(brand, " ")).map((word) => ({ word, brand })),
+  );
+  const brandCounts = rollup(
+    uses,
+    (wordUses) => new Set(wordUses.map((use) => use.brand)).size,
+    (use) => use.word,
+  );
+  return new Set(
+    [...brandCounts].filter(([, count]) => count >= MIN_BRAND_COUNT).map(([word]) => word),
+  );
+}

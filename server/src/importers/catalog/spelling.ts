@@ -1,0 +1,33 @@
+import { greatest, group, rollup } from "d3-array";
+import { tokenizeName } from "../../catalog/normalize-name";
+import { STANDARD_SPELLINGS } from "../../catalog/vocabulary";
+import { convertToTitleCase } from "../title-case";
+
+/** Standard spellings that would misprint a label: "Scotch Whisky", "Stagg Jr.", "Number Juan". */
+const LITERAL_WORD_PATTERN = /^(whisky|jr|co|number|bottle|barrels|saint|years)$/;
+const MIN_RESPELLED_WORD_LENGTH = 4;
+
+function expandAbbreviations(name: string): string {
+  return name
+    .toLowerCase()
+    .replace(/(?<=\s)([a-z]+)\.?(?=\s|$)/g, (text, word: string) =>
+      LITERAL_WORD_PATTERN.test(word) ? text : (STANDARD_SPELLINGS.get(word) ?? text),
+    );
+}
+
+/** Returns a function that writes a listed name the way that `bundledNames` spell their words. */
+export function createNameSpeller(bundledNames: string[]): (name: string) => string {
+  const words = bundledNames
+    .flatMap((name) => name.split(" "))
+    .filter((word) => /^\p{L}+$/u.test(word));
+  const spellings = rollup(
+    words.filter((word) => word.length >= MIN_RESPELLED_WORD_LENGTH),
+    (variants) => greatest(group(variants, String).values(), (uses) => uses.length)?.[0],
+    (word) => tokenizeName(word).join(""),
+  );
+  return (name) =>
+    convertToTitleCase(expandAbbreviations(name)).replace(
+      /\p{L}+/gu,
+      (word) => spellings.get(word.toLowerCase()) ?? word,
+    );
+}
