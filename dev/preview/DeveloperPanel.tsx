@@ -2,7 +2,9 @@ import { useEffect, useState, useSyncExternalStore, type ReactElement } from "re
 import { createPortal } from "react-dom";
 
 import type { SecureStoreAdapter } from "@/adapters/secure-store";
-import { loadSession, saveSession, type Session } from "@/lib/auth/session-store";
+import type { User } from "@/lib/api/generated";
+import { saveSession } from "@/lib/auth/session-store";
+import { SESSION_USER_KEY } from "@/lib/auth/storage-keys";
 
 import { createTestSession, setRecognizerScenario, type Demo } from "./dev-api";
 import { DeviceControls, type NamedPosition } from "./DeviceControls";
@@ -21,8 +23,8 @@ const SCENARIO_OPTIONS = [
 // The body is the phone's screen and clips its content, so the panel is the body's sibling.
 const container = document.documentElement.appendChild(document.createElement("div"));
 
-function getHomePositions(session: Session | null): NamedPosition[] {
-  const { homeLat = null, homeLng = null } = session?.user ?? {};
+function getHomePositions(user: User | null): NamedPosition[] {
+  const { homeLat = null, homeLng = null } = user ?? {};
   return homeLat === null || homeLng === null ? [] : [{ name: "Home", lat: homeLat, lng: homeLng }];
 }
 
@@ -33,16 +35,15 @@ interface DeveloperPanelProps {
 }
 
 export function DeveloperPanel({ apiUrl, demo, secureStore }: DeveloperPanelProps): ReactElement {
-  const { secureItems } = useSyncExternalStore(previewDevice.subscribe, previewDevice.getState);
+  // Signing in and out changes the device's state, which makes React read the user again.
+  const userJson = useSyncExternalStore(previewDevice.subscribe, () =>
+    localStorage.getItem(SESSION_USER_KEY),
+  );
+  const user: User | null = JSON.parse(userJson ?? "null");
   const [isOpen, setIsOpen] = useState(false);
-  const [session, setSession] = useState<Session | null>(null);
   const [scenario, setScenario] = useState<string>();
   const [error, setError] = useState<unknown>(demo ? null : `${apiUrl} is unreachable. Reload.`);
   const { users = [], stores = [] } = demo ?? {};
-
-  useEffect(() => {
-    void loadSession(secureStore).then(setSession);
-  }, [secureItems, secureStore]);
 
   // The panel stands in for the device's Settings.
   useEffect(
@@ -75,7 +76,7 @@ export function DeveloperPanel({ apiUrl, demo, secureStore }: DeveloperPanelProp
             value: email,
             label: `${handle} (${role})`,
           }))}
-          value={users.find(({ handle }) => handle === session?.user.handle)?.email}
+          value={users.find(({ handle }) => handle === user?.handle)?.email}
         />
         <PanelSelect
           label="Recognizer"
@@ -85,7 +86,7 @@ export function DeveloperPanel({ apiUrl, demo, secureStore }: DeveloperPanelProp
           options={SCENARIO_OPTIONS}
           value={scenario}
         />
-        <DeviceControls positions={[...stores, ...getHomePositions(session)]} />
+        <DeviceControls positions={[...stores, ...getHomePositions(user)]} />
       </div>
     </aside>,
     container,

@@ -25,6 +25,8 @@ html {
     contain: paint;
     flex: none;
     height: min(844px, 100vh - 48px);
+    outline: 2px solid #10161f;
+    outline-offset: -1px;
     width: 390px;
   }
 }

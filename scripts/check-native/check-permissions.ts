@@ -15,11 +15,12 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   "POST_NOTIFICATIONS",
   "RECEIVE_BOOT_COMPLETED",
   "VIBRATE",
-  "WAKE_LOCK",
   "WRITE_EXTERNAL_STORAGE",
 ];
 const EXPECTED_IOS_PERMISSIONS = [
   "NSCameraUsageDescription",
+  // Added by expo-dev-client, which removes it from release builds.
+  "NSLocalNetworkUsageDescription",
   "NSLocationWhenInUseUsageDescription",
 ];
 

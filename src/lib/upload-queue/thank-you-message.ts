@@ -1,8 +1,8 @@
-import type { ReportResult } from "@/lib/api/generated";
+import type { PointAward } from "@/lib/api/generated";
 import { formatCount } from "@/lib/format";
 
 /** Several results arrive together when the queue sent reports in the background. */
-export function getThankYouMessage(results: ReportResult[]): string {
+export function getThankYouMessage(results: PointAward[]): string {
   const points = results.reduce((sum, { pointsEarned }) => sum + pointsEarned, 0);
   const thanks = points > 0 ? `Thanks! You earned ${formatCount(points, "point")}.` : "Thanks!";
 
