@@ -4,6 +4,9 @@ import { blockUser, hideSighting, suspendUser, withdrawSighting } from "@/lib/ap
 
 import { createUniqueWord } from "../support/api-driver";
 import { test } from "../support/fixtures";
+import { takePhoto } from "../support/report-steps";
+
+const PROFILE_PATH = "/(app)/(tabs)/(hunt)/profile";
 
 function scrollToTop(target: Locator) {
   return target.evaluate((element) => element.scrollIntoView());
@@ -14,7 +17,7 @@ function createLongHandle() {
 }
 
 test("profile", async ({ api, app, capture, page }) => {
-  await app.open({ user: await api.getDemoUser(), path: "/profile" });
+  await app.open({ user: await api.getDemoUser(), path: PROFILE_PATH });
   await page.getByRole("button", { name: "See all" }).waitFor();
   await capture("profile/loaded", { includeSmall: true });
 
@@ -44,12 +47,12 @@ test("profile", async ({ api, app, capture, page }) => {
 
 test("no reports, loading and error", async ({ api, app, capture, page }) => {
   const user = await api.createUser({ role: "moderator", handle: createLongHandle() });
-  await app.open({ user, path: "/profile" });
+  await app.open({ user, path: PROFILE_PATH });
   await page.getByText("No reports yet").waitFor();
   await capture("profile/no-reports", { includeSmall: true });
 
   await app.failRequests("/me/sightings*");
-  await app.open({ user, path: "/profile" });
+  await app.open({ user, path: PROFILE_PATH });
   await page.getByRole("button", { name: "Retry" }).waitFor();
   await capture("profile/error");
 
@@ -83,7 +86,7 @@ test("own reports", async ({ api, app, capture, page }) => {
     name: `${createUniqueWord()} Single Barrel Kentucky Straight Bourbon Cask 12 Year`,
   });
 
-  await app.open({ user, path: "/profile/reports" });
+  await app.open({ user, path: `${PROFILE_PATH}/reports` });
   await page.getByText("Withdrawn").waitFor();
   await capture("profile/reports", { includeSmall: true });
 });
@@ -94,7 +97,7 @@ test("blocked hunters", async ({ api, app, capture, page }) => {
     await api.createUser({ handle: createLongHandle() }),
   ];
   await blockUser({ client: user.client, path: { id: blockedUser.id } });
-  await app.open({ user, path: "/profile/blocked" });
+  await app.open({ user, path: `${PROFILE_PATH}/blocked` });
   await page.getByText(blockedUser.handle).waitFor();
   await capture("profile/blocked", { includeSmall: true });
 
@@ -105,7 +108,7 @@ test("blocked hunters", async ({ api, app, capture, page }) => {
 
 test("pages", async ({ api, app, capture, page }) => {
   const titles = { home: "Home location", rules: "Community rules", privacy: "Your data" };
-  await app.open({ user: await api.getDemoUser(), path: "/profile" });
+  await app.open({ user: await api.getDemoUser(), path: PROFILE_PATH });
 
   for (const [name, title] of Object.entries(titles)) {
     await page.getByRole("button", { name: title }).click();
@@ -113,6 +116,16 @@ test("pages", async ({ api, app, capture, page }) => {
     await capture(`profile/${name}`);
     await page.getByRole("button", { name: "Back" }).click();
   }
+});
+
+test("sign-out with an unsent photo", async ({ api, app, capture, page }) => {
+  await app.open({ user: await api.createUser(), path: "/report", device: { isOnline: false } });
+  await takePhoto(app, "shelf");
+  await page.getByText("Queued").first().waitFor();
+  await page.goto(PROFILE_PATH);
+  await page.getByRole("button", { name: /^Sign out/ }).click();
+  await page.getByRole("button", { name: "Sign out anyway" }).waitFor();
+  await capture("profile/sign-out-unsent-photo");
 });
 
 test("suspended account", async ({ api, app, capture, page }) => {

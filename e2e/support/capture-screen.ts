@@ -31,6 +31,8 @@ export async function captureScreen(
   { includeSmall = false }: CaptureOptions = {},
 ): Promise<void> {
   await page.evaluate(() => document.fonts.ready);
+  // A phone has no hover state.
+  await page.mouse.move(0, 0);
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
     await saveStableFrame(page, `${name}.${colorScheme}.png`);

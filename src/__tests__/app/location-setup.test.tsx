@@ -29,10 +29,13 @@ test("sets home from the position, with a radius of 10 miles", async () => {
   });
 });
 
-test("saves the radius of the slider", async () => {
+test.each([
+  ["a drag", "slidingComplete"],
+  ["a screen reader", "valueChange"],
+])("saves the radius that %s sets", async (_source, eventName) => {
   await answerLocationPrompt({});
 
-  fireEvent(await screen.findByLabelText("Alert radius"), "slidingComplete", 25);
+  fireEvent(await screen.findByLabelText("Alert radius"), eventName, 25);
   await pressButton("Start hunting");
 
   expect(fakeApi.getRequests("PATCH /me")).toMatchObject([{ body: { radiusMi: 25 } }]);

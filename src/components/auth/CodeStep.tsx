@@ -27,6 +27,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
   const verification = useVerifyCode(email);
   const codeRequest = useRequestCode();
   const canRetry = isTransientError(verification.error);
+  const codeError = canRetry ? undefined : verification.error?.message;
   const needsNewCode = hasErrorCode(verification.error, "code_expired", "too_many_attempts");
 
   function changeCode(nextCode: string): void {
@@ -58,11 +59,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
           </>
         }
       />
-      <CodeField
-        value={code}
-        onChange={changeCode}
-        error={canRetry ? undefined : verification.error?.message}
-      />
+      <CodeField value={code} onChange={changeCode} error={codeError} />
       <ErrorNotice message={canRetry ? verification.error?.message : codeRequest.error?.message} />
       {codeRequest.isSuccess && (
         <Notice tone="fresh" icon="check-circle" message="A new code is on its way." />
@@ -73,7 +70,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
         <>
           <Button
             label={canRetry ? "Retry" : "Sign in"}
-            isDisabled={code.length < CODE_LENGTH}
+            isDisabled={code.length < CODE_LENGTH || codeError !== undefined}
             isLoading={verification.isPending}
             onPress={() => verification.mutate(code)}
           />

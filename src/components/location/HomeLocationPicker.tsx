@@ -23,8 +23,7 @@ interface HomeLocationPickerProps {
   initialFailure?: LocateResult["failure"];
 }
 
-const DENIED_MESSAGE =
-  "Location is off. Alerts will use your home, but reporting needs your location.";
+const DENIED_MESSAGE = "Location is off. You'll get alerts near home, but can't report.";
 
 const FAILURE_MESSAGES = {
   denied: DENIED_MESSAGE,

@@ -13,7 +13,7 @@ import { RadiusIllustration } from "./RadiusIllustration";
 const REASONS: Fact[] = [
   {
     icon: "bell-ring-outline",
-    title: "Alerts that are nearby",
+    title: "Alerts near you",
     text: "Hear when your bottles turn up close to you.",
   },
   {
@@ -24,7 +24,7 @@ const REASONS: Fact[] = [
   {
     icon: "shield-lock-outline",
     title: "Only while the app is open",
-    text: "Other hunters never see your location.",
+    text: "Other hunters never see where you live.",
   },
 ];
 

@@ -16,7 +16,7 @@ const MAX_RADIUS_MI = Number(zRadiusMi.maxValue);
 
 interface RadiusSliderProps {
   radiusMi: number;
-  /** Called when the thumb is released. */
+  /** Called at the end of a drag, not during it. */
   onChange: (radiusMi: number) => void;
 }
 
@@ -24,7 +24,8 @@ export function RadiusSlider({ radiusMi, onChange }: RadiusSliderProps): ReactEl
   const { colors } = useAppTheme();
   const { units } = useMe();
   const [draggedRadiusMi, setDraggedRadiusMi] = useState<number | null>(null);
-  const radiusText = formatRadius(draggedRadiusMi ?? radiusMi, units);
+  const shownRadiusMi = draggedRadiusMi ?? radiusMi;
+  const radiusText = formatRadius(shownRadiusMi, units);
 
   return (
     <View>
@@ -38,13 +39,15 @@ export function RadiusSlider({ radiusMi, onChange }: RadiusSliderProps): ReactEl
         accessibilityLabel="Alert radius"
         aria-valuemin={MIN_RADIUS_MI}
         aria-valuemax={MAX_RADIUS_MI}
-        aria-valuenow={radiusMi}
+        aria-valuenow={shownRadiusMi}
         aria-valuetext={radiusText}
         minimumValue={MIN_RADIUS_MI}
         maximumValue={MAX_RADIUS_MI}
         step={1}
-        value={radiusMi}
-        onValueChange={(value) => setDraggedRadiusMi(value === radiusMi ? null : value)}
+        value={shownRadiusMi}
+        onSlidingStart={setDraggedRadiusMi}
+        // A screen reader changes the value without a drag.
+        onValueChange={draggedRadiusMi === null ? onChange : setDraggedRadiusMi}
         onSlidingComplete={(value) => {
           setDraggedRadiusMi(null);
           onChange(value);

@@ -2,31 +2,32 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Avatar } from "@/components/Avatar";
+import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { useMe } from "@/hooks/use-me";
 import { formatCount } from "@/lib/format";
 import { brand, radius, spacing } from "@/theme/tokens";
 
-const monthFormat = new Intl.DateTimeFormat("en-US", { month: "short", year: "numeric" });
+const monthFormat = new Intl.DateTimeFormat("en-US", { month: "long", year: "numeric" });
 
 export function ProfileCard(): ReactElement {
-  const { handle, role, points, createdAt } = useMe();
+  const { handle, points, createdAt } = useMe();
 
   return (
     <View style={styles.card}>
       <View style={styles.avatarRing}>
-        <Avatar handle={handle} size={64} />
+        <Avatar handle={handle} size={60} />
       </View>
-      <View style={styles.text}>
-        <Text variant="titleMedium" role="heading" style={styles.handle}>
-          @{handle}
-        </Text>
-        <Text variant="headlineMedium" style={styles.points}>
+      <Text variant="titleLarge" role="heading" align="center" style={styles.handle}>
+        @{handle}
+      </Text>
+      <Text variant="bodySmall" align="center" style={styles.details}>
+        Hunting since {monthFormat.format(new Date(createdAt))}
+      </Text>
+      <View style={styles.points}>
+        <Icon name="trophy" size={18} color="onAccent" />
+        <Text variant="price" color="onAccent">
           {formatCount(points, "point")}
-        </Text>
-        <Text variant="bodySmall" style={styles.details}>
-          {role === "moderator" ? "Moderator" : "Hunter"} · joined{" "}
-          {monthFormat.format(new Date(createdAt))}
         </Text>
       </View>
     </View>
@@ -35,17 +36,28 @@ export function ProfileCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: "row",
     alignItems: "center",
-    gap: spacing.lg,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: 20,
     borderRadius: radius.card,
     backgroundColor: brand.navy,
   },
-  avatarRing: { borderWidth: 3, borderRadius: radius.full, borderColor: brand.amber },
-  text: { flex: 1, gap: 2 },
+  avatarRing: {
+    marginBottom: spacing.sm,
+    borderWidth: 3,
+    borderRadius: radius.full,
+    borderColor: brand.amber,
+  },
   handle: { color: brand.white },
-  points: { color: brand.amber },
   details: { color: brand.mist },
+  points: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    marginTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 6,
+    borderRadius: radius.full,
+    backgroundColor: brand.amber,
+  },
 });
