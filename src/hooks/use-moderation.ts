@@ -73,6 +73,8 @@ export function useMergePreview(request: MergeRequest): UseQueryResult<MergeSumm
     // A merge cannot be undone, so its preview never comes from the cache.
     gcTime: 0,
     meta: { isPersisted: false },
+    // The invalidation after the merge must skip this query, which the server would then reject.
+    staleTime: "static",
   });
 }
 

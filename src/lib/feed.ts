@@ -12,9 +12,9 @@ export type FeedFilter = Pick<
 
 export const FEED_TYPE_OPTIONS: { value: FeedType | undefined; label: string }[] = [
   { value: undefined, label: "All" },
-  { value: "rare", label: "Rare finds" },
-  { value: "good_price", label: "Good prices" },
-  { value: "new_arrival", label: "New arrivals" },
+  { value: "rare", label: "Rare" },
+  { value: "good_price", label: "Good price" },
+  { value: "new_arrival", label: "New" },
 ];
 
 /** Leaves out `feedType`, which the screen shows as a chip. */

@@ -25,16 +25,18 @@ interface FeedCardProps {
   sighting: Sighting;
   /** The list that holds the card. Its badge takes precedence over the sighting's others. */
   feedType: FeedType | undefined;
+  /** Defaults to the store and its distance. */
+  subtitle?: string;
 }
 
-export function FeedCard({ sighting, feedType }: FeedCardProps): ReactNode {
-  const badges = getFeedBadges(sighting);
+export function FeedCard({ feedType, ...cardProps }: FeedCardProps): ReactNode {
+  const badges = getFeedBadges(cardProps.sighting);
   const badge = badges.find((candidate) => candidate.feedType === feedType) ?? badges[0];
-  if (!badge) return <SightingCard sighting={sighting} />;
+  if (!badge) return <SightingCard {...cardProps} />;
 
   return (
     <SightingCard
-      sighting={sighting}
+      {...cardProps}
       badges={<Badge kind={badge.kind} label={badge.label} />}
       statusLabel={badge.label}
     />

@@ -1,15 +1,16 @@
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { ErrorNotice } from "@/components/ErrorNotice";
 import { GroupLabel } from "@/components/GroupLabel";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { SightingsMap } from "@/components/sighting/SightingsMap";
+import { useFormatDistance } from "@/hooks/use-format-distance";
 import type { SightingsQuery } from "@/hooks/use-sightings";
 import type { FeedType } from "@/lib/api/generated";
 import { getFirstSightingPerStore } from "@/lib/feed";
-import { formatCount } from "@/lib/format";
+import { formatCount, joinDetails } from "@/lib/format";
 import { getPageItems } from "@/lib/paging";
 import { spacing } from "@/theme/tokens";
 import { StoreCarousel } from "./StoreCarousel";
@@ -21,24 +22,30 @@ interface FeedMapProps {
 
 export function FeedMap({ query, feedType }: FeedMapProps): ReactNode {
   const [pressedPinId, setPressedPinId] = useState<string>();
+  const formatDistance = useFormatDistance();
   const sightings = getPageItems(query.data);
   const selected = sightings.find(({ id }) => id === pressedPinId) ?? sightings[0];
   if (!selected) return null;
   const storeSightings = sightings.filter(({ storeId }) => storeId === selected.storeId);
+  const storeSummary = joinDetails([
+    `${formatCount(storeSightings.length, "find")} at ${selected.store.name}`,
+    selected.distanceMeters !== null && formatDistance(selected.distanceMeters),
+  ]);
 
   return (
-    <>
+    // Scrolls only when large text or a small screen leaves the map its minimum height.
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.container}>
       <View style={styles.content}>
         <OfflineBanner updatedAtMs={query.dataUpdatedAt} />
         <ErrorNotice message={query.error?.message} />
-        <Card isPadded={false} style={styles.fill}>
+        <Card isPadded={false} style={styles.mapCard}>
           <SightingsMap
             accessibilityLabel="Map of finds"
             sightings={getFirstSightingPerStore(sightings)}
             selectedPinId={storeSightings[0]?.id}
             onPinPress={setPressedPinId}
             isInteractive
-            style={styles.fill}
+            style={StyleSheet.absoluteFill}
           />
           {query.hasNextPage && (
             <Button
@@ -50,23 +57,22 @@ export function FeedMap({ query, feedType }: FeedMapProps): ReactNode {
             />
           )}
         </Card>
-        <GroupLabel>
-          {formatCount(storeSightings.length, "find")} at {selected.store.name}
-        </GroupLabel>
+        <GroupLabel>{storeSummary}</GroupLabel>
       </View>
       <StoreCarousel sightings={storeSightings} feedType={feedType} />
-    </>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
   content: {
-    flex: 1,
+    flexGrow: 1,
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
     paddingBottom: spacing.md,
   },
-  fill: { flex: 1 },
+  mapCard: { flexGrow: 1, minHeight: 180 },
   moreButton: { position: "absolute", bottom: spacing.md, alignSelf: "center" },
 });

@@ -34,7 +34,7 @@ export function FirstReportInvitation({ category }: { category?: BottleCategory 
     <View style={styles.container}>
       <EmptyState
         title="Be the first to report"
-        message={`${subject} has been spotted within ${formatRadius(radiusMi, units)} lately. One shelf photo gets the hunt going.`}
+        message={`${subject} spotted within ${formatRadius(radiusMi, units)} yet. One shelf photo starts the hunt.`}
         action={{
           label: "Report a find",
           icon: "camera",

@@ -11,7 +11,7 @@ import type { Sighting } from "@/lib/api/generated";
 import { formatPrice, formatRelativeTime, joinDetails } from "@/lib/format";
 import { spacing } from "@/theme/tokens";
 
-export const RARE_FIND_CARD_WIDTH = 158;
+export const RARE_FIND_CARD_WIDTH = 162;
 
 export function RareFindCard({ sighting }: { sighting: Sighting }): ReactNode {
   const { id, bottle, priceCents, distanceMeters, lastConfirmedAt } = sighting;

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import type { FeedType, Sighting } from "@/lib/api/generated";
+import { formatBottleFacts } from "@/lib/bottle-facts";
 import { spacing } from "@/theme/tokens";
 import { FeedCard } from "./FeedCard";
 
@@ -30,7 +31,11 @@ export function StoreCarousel({ sightings, feedType }: StoreCarouselProps): Reac
       >
         {sightings.map((sighting) => (
           <View key={sighting.id} style={{ width: cardWidth }}>
-            <FeedCard sighting={sighting} feedType={feedType} />
+            <FeedCard
+              sighting={sighting}
+              feedType={feedType}
+              subtitle={formatBottleFacts(sighting.bottle)}
+            />
           </View>
         ))}
       </ScrollView>

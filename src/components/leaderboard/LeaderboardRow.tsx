@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Avatar } from "@/components/Avatar";
+import { HunterAvatar } from "@/components/HunterAvatar";
+import { CardSegment } from "@/components/CardSegment";
 import { Text } from "@/components/Text";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import type { LeaderboardEntry } from "@/lib/api/generated";
 import { describeEntry } from "@/lib/leaderboard";
-import { radius, spacing } from "@/theme/tokens";
+import { spacing } from "@/theme/tokens";
 
 interface LeaderboardRowProps {
   entry: LeaderboardEntry;
@@ -13,38 +14,31 @@ interface LeaderboardRowProps {
   isLast: boolean;
 }
 
-/** The list is virtualized, so each row draws its own part of the surrounding card. */
-export function LeaderboardRow({ entry, isFirst, isLast }: LeaderboardRowProps): ReactNode {
+export function LeaderboardRow({ entry, ...segmentProps }: LeaderboardRowProps): ReactNode {
   const { colors } = useAppTheme();
-  const { rank, handle, points, isCurrentUser } = entry;
+  const { rank, userId, handle, points, isCurrentUser } = entry;
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={describeEntry(entry)}
-      style={[
-        styles.row,
-        isFirst && styles.firstRow,
-        isLast && styles.lastRow,
-        {
-          backgroundColor: isCurrentUser ? colors.tertiaryContainer : colors.surface,
-          borderColor: colors.outlineVariant,
-        },
-      ]}
-    >
-      <Text
-        variant="titleSmall"
-        color={isCurrentUser ? "onTertiaryContainer" : "onSurfaceVariant"}
-        style={styles.rank}
+    <CardSegment {...segmentProps}>
+      <View
+        accessible
+        role="group"
+        aria-label={describeEntry(entry)}
+        style={[styles.row, isCurrentUser && { backgroundColor: colors.tertiaryContainer }]}
       >
-        {rank}
-      </Text>
-      <Avatar handle={handle} size={34} />
-      <Text variant="labelLarge" style={styles.handle}>
-        {isCurrentUser ? "You" : handle}
-      </Text>
-      <Text variant="price">{points.toLocaleString("en-US")}</Text>
-    </View>
+        <Text
+          variant="titleSmall"
+          color={isCurrentUser ? "onTertiaryContainer" : "onSurfaceVariant"}
+          style={styles.rank}
+        >
+          {rank}
+        </Text>
+        <HunterAvatar userId={userId} handle={handle} size={34} />
+        <Text variant="labelLarge" style={styles.handle}>
+          {isCurrentUser ? "You" : handle}
+        </Text>
+        <Text variant="price">{points.toLocaleString("en-US")}</Text>
+      </View>
+    </CardSegment>
   );
 }
 
@@ -55,15 +49,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: 14,
     paddingVertical: 9,
-    borderWidth: 1,
-    borderTopWidth: 0,
   },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-  },
-  lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   rank: { minWidth: 20, fontVariant: ["tabular-nums"] },
   handle: { flex: 1 },
 });

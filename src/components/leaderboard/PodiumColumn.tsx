@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
-import { Avatar } from "@/components/Avatar";
+import { HunterAvatar } from "@/components/HunterAvatar";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import type { LeaderboardEntry } from "@/lib/api/generated";
 import { formatCount } from "@/lib/format";
-import { describeEntry, formatOrdinal } from "@/lib/leaderboard";
+import { addLineBreakHints, describeEntry, formatOrdinal } from "@/lib/leaderboard";
 import { brand, MOTION_DURATION_MS, radius, spacing } from "@/theme/tokens";
 
 const AVATAR_SIZE = 54;
@@ -43,14 +43,14 @@ export function PodiumColumn({ rank, entry }: PodiumColumnProps): ReactNode {
             </View>
           )}
           <View style={[styles.ring, { borderColor: color }]}>
-            <Avatar handle={entry.handle} size={AVATAR_SIZE} />
+            <HunterAvatar userId={entry.userId} handle={entry.handle} size={AVATAR_SIZE} />
           </View>
           <Text
             variant="labelMedium"
             align="center"
             style={entry.isCurrentUser ? styles.ownHandle : styles.handle}
           >
-            {entry.isCurrentUser ? "You" : entry.handle}
+            {entry.isCurrentUser ? "You" : addLineBreakHints(entry.handle)}
           </Text>
         </>
       ) : (

@@ -12,7 +12,11 @@ const BONUS_RADIUS_MI = 25;
 export function PointsGuide(): ReactNode {
   const bonusRadius = formatRadius(BONUS_RADIUS_MI, useMe().units);
   const rules: Fact[] = [
-    { icon: "camera-outline", title: "Report a find", text: "10 points a bottle" },
+    {
+      icon: "camera-outline",
+      title: "Photograph a shelf",
+      text: "10 points for each bottle you report",
+    },
     {
       icon: "flag-checkered",
       title: "Spot it first",

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Avatar } from "@/components/Avatar";
-import { IconCircle } from "@/components/IconCircle";
+import { HunterAvatar } from "@/components/HunterAvatar";
 import { Pill } from "@/components/Pill";
 import { Text } from "@/components/Text";
 import { useSuspendUser } from "@/hooks/use-moderation";
@@ -10,8 +9,6 @@ import type { FlaggedSighting, Hunter } from "@/lib/api/generated";
 import { formatRelativeTime } from "@/lib/format";
 import { MIN_TOUCH_TARGET, spacing } from "@/theme/tokens";
 import { DecisionButton } from "./DecisionButton";
-
-const AVATAR_SIZE = 36;
 
 function SuspendButton({ hunter }: { hunter: Hunter }): ReactNode {
   const suspend = useSuspendUser(hunter);
@@ -36,11 +33,7 @@ export function ReporterRow({ flag }: { flag: FlaggedSighting }): ReactNode {
   const now = useNow();
   return (
     <View style={styles.row}>
-      {id ? (
-        <Avatar handle={handle} size={AVATAR_SIZE} />
-      ) : (
-        <IconCircle icon="account-outline" tone="stale" size={AVATAR_SIZE} />
-      )}
+      <HunterAvatar userId={id} handle={handle} size={36} />
       <View style={styles.text}>
         <Text variant="titleSmall">{id ? `@${handle}` : handle}</Text>
         <Text variant="bodySmall">Reported {formatRelativeTime(flag.sighting.takenAt, now)}</Text>

@@ -35,7 +35,7 @@ export function UserBottleList(): ReactNode {
             <ListRow
               title="Merge two bottles"
               subtitle="Pick any two in the catalog."
-              leading={<IconCircle icon="call-merge" tone="accent" size={46} />}
+              leading={<IconCircle icon="call-merge" size={46} />}
               onPress={() => router.push("/moderation/merge")}
             />
           </Card>
