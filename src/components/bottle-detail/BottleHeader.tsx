@@ -2,11 +2,12 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { ZoomIn } from "react-native-reanimated";
 import { Badge } from "@/components/Badge";
-import { BottleThumbnail } from "@/components/bottle/BottleThumbnail";
+import { BottleIllustration } from "@/components/bottle/BottleIllustration";
 import { Text } from "@/components/Text";
+import { useAppTheme } from "@/hooks/use-app-theme";
 import type { BottleDetail } from "@/lib/api/generated";
 import { formatBottleFacts } from "@/lib/bottle-facts";
-import { MOTION_DURATION_MS, spacing } from "@/theme/tokens";
+import { MOTION_DURATION_MS, radius, spacing } from "@/theme/tokens";
 
 const LONG_NAME_LENGTH = 32;
 
@@ -18,9 +19,12 @@ export function BottleHeader({
   action: ReactNode;
 }): ReactNode {
   const { name, isAllocated, huntItem } = bottle;
+  const { colors } = useAppTheme();
   return (
     <View style={styles.header}>
-      <BottleThumbnail bottle={bottle} width="28%" height={128} />
+      <View style={[styles.tile, { backgroundColor: colors.surfaceVariant }]}>
+        <BottleIllustration bottle={bottle} height={112} />
+      </View>
       <View style={styles.facts}>
         <View style={styles.badges}>
           {isAllocated && <Badge kind="allocated" />}
@@ -45,6 +49,13 @@ export function BottleHeader({
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", gap: spacing.lg },
+  tile: {
+    width: "28%",
+    alignItems: "center",
+    justifyContent: "center",
+    paddingVertical: spacing.sm,
+    borderRadius: radius.card,
+  },
   facts: { flex: 1, justifyContent: "flex-end", gap: 2 },
   badges: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
   action: { paddingTop: spacing.sm },

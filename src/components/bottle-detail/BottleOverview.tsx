@@ -6,6 +6,7 @@ import { MaxPriceSheet } from "@/components/hunt/MaxPriceSheet";
 import { useAdapters } from "@/contexts/adapters-context";
 import type { HuntActions } from "@/hooks/use-hunt-actions";
 import { useAddHuntItem } from "@/hooks/use-hunt-items";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import type { BottleDetail } from "@/lib/api/generated";
 import { formatShortPrice } from "@/lib/format";
 import { playSuccessHaptic } from "@/lib/haptics";
@@ -27,6 +28,7 @@ export function BottleOverview({ bottle, huntActions }: BottleOverviewProps): Re
   const { toast } = useAdapters();
   const { mutate: addHuntItem, isPending } = useAddHuntItem();
   const [isEditingMaxPrice, setIsEditingMaxPrice] = useState(false);
+  const isNarrow = useIsNarrow();
   const huntItem = bottle.huntItem && { ...bottle.huntItem, bottle, bottleId: bottle.id };
 
   function addToHunt(): void {
@@ -52,21 +54,25 @@ export function BottleOverview({ bottle, huntActions }: BottleOverviewProps): Re
       {huntItem && (
         <View style={styles.chips}>
           {huntItem.status === "hunting" && (
-            <Chip
-              icon="tag-outline"
-              label={
-                huntItem.maxPriceCents === null
-                  ? "Set max price"
-                  : `Alerts up to ${formatShortPrice(huntItem.maxPriceCents)}`
-              }
-              onPress={() => setIsEditingMaxPrice(true)}
-            />
+            <View style={styles.chip}>
+              <Chip
+                icon="tag-outline"
+                label={
+                  huntItem.maxPriceCents === null
+                    ? "Set max price"
+                    : `Alerts up to ${formatShortPrice(huntItem.maxPriceCents)}`
+                }
+                onPress={() => setIsEditingMaxPrice(true)}
+              />
+            </View>
           )}
-          <Chip
-            icon="trash-can-outline"
-            label="Remove from hunt"
-            onPress={() => void huntActions.deleteItem(huntItem)}
-          />
+          <View style={styles.chip}>
+            <Chip
+              icon="trash-can-outline"
+              label={isNarrow ? "Remove" : "Remove from hunt"}
+              onPress={() => void huntActions.deleteItem(huntItem)}
+            />
+          </View>
         </View>
       )}
       <MaxPriceSheet
@@ -78,6 +84,7 @@ export function BottleOverview({ bottle, huntActions }: BottleOverviewProps): Re
 }
 
 const styles = StyleSheet.create({
+  chip: { flexGrow: 1, flexShrink: 1 },
   chips: {
     flexDirection: "row",
     flexWrap: "wrap",

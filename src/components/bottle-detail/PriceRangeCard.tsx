@@ -5,7 +5,7 @@ import { IconCircle } from "@/components/IconCircle";
 import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
 import type { PriceRange } from "@/lib/api/generated";
-import { formatCount, formatShortPrice, joinDetails } from "@/lib/format";
+import { formatCount, formatRoundedPrice, joinDetails } from "@/lib/format";
 import { spacing } from "@/theme/tokens";
 import { PriceScale } from "./PriceScale";
 
@@ -24,9 +24,9 @@ export function PriceRangeCard({ priceRange }: { priceRange: PriceRange | null }
 
   const { minCents, medianCents, maxCents, reportCount } = priceRange;
   const statistics = [
-    { label: "Min", price: formatShortPrice(minCents), align: "left" },
-    { label: "Median", price: formatShortPrice(medianCents), align: "center" },
-    { label: "Max", price: formatShortPrice(maxCents), align: "right" },
+    { label: "Min", price: formatRoundedPrice(minCents), align: "left" },
+    { label: "Median", price: formatRoundedPrice(medianCents), align: "center" },
+    { label: "Max", price: formatRoundedPrice(maxCents), align: "right" },
   ] as const;
 
   return (
@@ -42,7 +42,7 @@ export function PriceRangeCard({ priceRange }: { priceRange: PriceRange | null }
       <View style={styles.statistics}>
         {statistics.map(({ label, price, align }) => (
           <View key={label} accessible role="group" aria-label={`${label} ${price}`}>
-            <Text variant="price" align={align}>
+            <Text variant="price" align={align} style={styles.price}>
               {price}
             </Text>
             <Text variant="bodySmall" align={align}>
@@ -57,6 +57,7 @@ export function PriceRangeCard({ priceRange }: { priceRange: PriceRange | null }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: 14 },
+  price: { fontSize: 20, lineHeight: 24 },
   statistics: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -5,6 +5,7 @@ import { Badge } from "@/components/Badge";
 import { DirectionsButton } from "@/components/store/DirectionsButton";
 import { Text } from "@/components/Text";
 import { useFormatDistance } from "@/hooks/use-format-distance";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { useNow } from "@/hooks/use-now";
 import type { Sighting } from "@/lib/api/generated";
 import { formatCount, formatPrice, formatRelativeTime, joinDetails } from "@/lib/format";
@@ -15,6 +16,7 @@ import { PRESSED_OPACITY, spacing } from "@/theme/tokens";
 export function StoreSightingRow({ sighting }: { sighting: Sighting }): ReactNode {
   const { id, store, priceCents, distanceMeters, lastConfirmedAt, confirmCount } = sighting;
   const formatDistance = useFormatDistance();
+  const isNarrow = useIsNarrow();
   const now = useNow();
   const details = joinDetails([
     distanceMeters !== null && formatDistance(distanceMeters),
@@ -28,25 +30,25 @@ export function StoreSightingRow({ sighting }: { sighting: Sighting }): ReactNod
       <Pressable
         role="button"
         onPress={() => router.push(`/sightings/${id}`)}
-        style={({ pressed }) => [styles.content, pressed && { opacity: PRESSED_OPACITY }]}
+        style={({ pressed }) => [
+          styles.content,
+          isNarrow && styles.narrowContent,
+          pressed && { opacity: PRESSED_OPACITY },
+        ]}
       >
-        <View style={styles.line}>
-          <Text variant="titleMedium" style={styles.fill}>
-            {store.name}
-          </Text>
-          {priceCents !== null && <Text variant="price">{formatPrice(priceCents)}</Text>}
+        <View style={styles.store}>
+          <Text variant="titleMedium">{store.name}</Text>
+          <Text variant="bodySmall">{details}</Text>
+          {sighting.goneCount > 0 && (
+            <Text variant="labelMedium" color="aging">
+              {"1 hunter says it's gone"}
+            </Text>
+          )}
         </View>
-        <View style={styles.line}>
-          <Text variant="bodySmall" style={[styles.fill, styles.details]}>
-            {details}
-          </Text>
+        <View style={isNarrow ? styles.narrowPrice : styles.price}>
+          {priceCents !== null && <Text variant="price">{formatPrice(priceCents)}</Text>}
           <Badge kind={getFreshness(lastConfirmedAt, now)} />
         </View>
-        {sighting.goneCount > 0 && (
-          <Text variant="labelMedium" color="aging">
-            {"1 hunter says it's gone"}
-          </Text>
-        )}
       </Pressable>
       <DirectionsButton store={store} />
     </View>
@@ -61,8 +63,16 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
     paddingRight: spacing.md,
   },
-  content: { flex: 1, paddingVertical: 10 },
-  line: { flexDirection: "row", alignItems: "flex-start", gap: 6 },
-  fill: { flex: 1 },
-  details: { paddingTop: 2 },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.xs,
+    paddingVertical: 10,
+  },
+  narrowContent: { flexDirection: "column", alignItems: "stretch" },
+  store: { flexShrink: 1, gap: 2 },
+  price: { alignItems: "flex-end" },
+  narrowPrice: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
 });

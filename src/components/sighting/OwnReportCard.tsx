@@ -18,7 +18,7 @@ export function OwnReportCard({ sighting }: { sighting: SightingDetail }): React
 
   return (
     <>
-      <ActionCard title="Your report" message="Other hunters confirm it. You can fix a mistake.">
+      <ActionCard title="Your report" message="Made a mistake? Fix the price or take it back.">
         <Button label="Change price" variant="tonal" onPress={() => setOpenDialog("price")} />
         <Button label="Withdraw" variant="outlined" onPress={() => setOpenDialog("withdrawal")} />
       </ActionCard>

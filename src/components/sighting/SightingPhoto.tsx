@@ -4,7 +4,7 @@ import Animated, { FadeIn } from "react-native-reanimated";
 import { PhotoImage } from "@/components/PhotoImage";
 import type { SightingDetail } from "@/lib/api/generated";
 import { getCoverBounds } from "@/lib/photo-crop";
-import { brand, MOTION_DURATION_MS, spacing } from "@/theme/tokens";
+import { brand, MOTION_DURATION_MS, radius, spacing } from "@/theme/tokens";
 import { getBoxStyle } from "./box-style";
 import { PhotoFrame } from "./PhotoFrame";
 import { PhotoPlaceholder } from "./PhotoPlaceholder";
@@ -47,8 +47,10 @@ export function SightingPhoto({ sighting: { photo, bottle } }: SightingPhotoProp
           role="img"
           aria-label={`Box around ${bottle.name}`}
           entering={FadeIn.duration(MOTION_DURATION_MS)}
-          style={[styles.box, getBoxStyle(photo.box)]}
-        />
+          style={getBoxStyle(photo.box)}
+        >
+          <View style={styles.boxOutline} />
+        </Animated.View>
       )}
     </>
   );
@@ -71,10 +73,13 @@ export function SightingPhoto({ sighting: { photo, bottle } }: SightingPhotoProp
 }
 
 const styles = StyleSheet.create({
-  box: {
-    borderWidth: 2,
+  boxOutline: {
+    position: "absolute",
+    inset: -spacing.sm,
+    borderWidth: 2.5,
     borderColor: brand.amber,
-    borderRadius: spacing.sm,
-    boxShadow: `0 0 0 1px ${brand.navyDeep}99`,
+    borderRadius: radius.field,
+    // The spread dims the rest of the photo.
+    boxShadow: `0 0 0 800px ${brand.black}66`,
   },
 });

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { Badge } from "@/components/Badge";
-import { Icon } from "@/components/Icon";
+import { LinkTitle } from "@/components/LinkTitle";
 import { Text } from "@/components/Text";
 import { useNow } from "@/hooks/use-now";
 import type { SightingDetail } from "@/lib/api/generated";
@@ -33,10 +33,7 @@ export function SightingSummary({ sighting }: { sighting: SightingDetail }): Rea
             onPress={() => router.push(`/bottles/${bottle.id}`)}
             style={({ pressed }) => [styles.link, pressed && { opacity: PRESSED_OPACITY }]}
           >
-            <Text variant="headlineSmall" style={styles.name}>
-              {bottle.name}
-            </Text>
-            <Icon name="chevron-right" color="onSurfaceVariant" />
+            <LinkTitle variant="headlineSmall" title={bottle.name} />
           </Pressable>
           <Text variant="bodySmall">
             {joinDetails([`Spotted by ${reporterName}`, formatRelativeTime(sighting.takenAt, now)])}
@@ -89,13 +86,7 @@ const styles = StyleSheet.create({
   bottleColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 170, gap: spacing.xs },
   priceColumn: { alignItems: "flex-end", gap: 2 },
   // The padding gives a 44-point target and the margin cancels its effect on the layout.
-  link: {
-    flexDirection: "row",
-    alignItems: "center",
-    paddingVertical: spacing.sm,
-    marginVertical: -spacing.sm,
-  },
-  name: { flexShrink: 1 },
+  link: { paddingVertical: spacing.sm, marginVertical: -spacing.sm },
   inactivePrice: { textDecorationLine: "line-through" },
   badges: { flexDirection: "row", flexWrap: "wrap", gap: 6, paddingTop: 6 },
 });

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { ZoomIn } from "react-native-reanimated";
 import { Badge } from "@/components/Badge";
 import { BottleThumbnail } from "@/components/bottle/BottleThumbnail";
@@ -8,11 +8,15 @@ import { IconButton } from "@/components/IconButton";
 import { ListRow } from "@/components/ListRow";
 import { Pill } from "@/components/Pill";
 import { Text } from "@/components/Text";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { useNow } from "@/hooks/use-now";
 import type { ChecklistAnswer } from "@/hooks/use-store-checklist";
 import type { ConfirmationKind, Sighting } from "@/lib/api/generated";
 import { formatCount, formatPrice, formatRelativeTime, joinDetails } from "@/lib/format";
 import { MIN_TOUCH_TARGET, MOTION_DURATION_MS, spacing } from "@/theme/tokens";
+
+/** The same before and after an answer, so that the name does not rewrap and move later rows. */
+const CONTROLS_WIDTH = 2 * MIN_TOUCH_TARGET + spacing.sm;
 
 const ANSWER_STYLES = {
   gone: { label: "Gone", icon: "close", tone: "stale" },
@@ -64,6 +68,8 @@ function AnswerControls({ sighting, answer, onAnswer }: ChecklistRowProps): Reac
 
 export function ChecklistRow(props: ChecklistRowProps): ReactNode {
   const { id, bottle, priceCents, lastConfirmedAt, isHunted } = props.sighting;
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const now = useNow();
   return (
     <ListRow
@@ -72,26 +78,29 @@ export function ChecklistRow(props: ChecklistRowProps): ReactNode {
         priceCents !== null && formatPrice(priceCents),
         formatRelativeTime(lastConfirmedAt, now),
       ])}
-      leading={<BottleThumbnail bottle={bottle} width={40} height={52} />}
+      leading={!isNarrow && <BottleThumbnail bottle={bottle} width={40} height={52} />}
       trailing={
-        <View style={styles.controls}>
+        <View style={[styles.controls, { width: CONTROLS_WIDTH * Math.max(fontScale, 1) }]}>
           <AnswerControls {...props} />
         </View>
       }
       onPress={() => router.push(`/sightings/${id}`)}
     >
-      {isHunted && <Badge kind="hunting" />}
+      {isHunted && (
+        <View style={styles.badge}>
+          <Badge kind="hunting" />
+        </View>
+      )}
     </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  // A constant width keeps an answer from rewrapping the name and moving the rows below.
   controls: {
-    width: 2 * MIN_TOUCH_TARGET + spacing.sm,
     flexDirection: "row",
-    justifyContent: "flex-end",
+    justifyContent: "center",
     gap: spacing.sm,
   },
+  badge: { paddingTop: 2 },
   result: { flexShrink: 1, alignItems: "center", gap: 2 },
 });

@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { Icon } from "@/components/Icon";
+import { LinkTitle } from "@/components/LinkTitle";
 import { Text } from "@/components/Text";
 import { useMe } from "@/hooks/use-me";
 import type { Store } from "@/lib/api/generated";
@@ -13,21 +13,17 @@ import { MIN_TOUCH_TARGET, PRESSED_OPACITY, spacing } from "@/theme/tokens";
 
 /** A link to the store beside Directions, which moves to its own line under a long name. */
 export function StoreCard({ store }: { store: Store }): ReactNode {
-  const { units } = useMe();
+  const facts = formatStoreFacts(store, useMe().units);
   return (
     <Card isPadded={false} style={styles.card}>
       <Pressable
         role="link"
+        aria-label={`${store.name}, ${facts}`}
         onPress={() => router.push(`/stores/${store.id}`)}
         style={({ pressed }) => [styles.link, pressed && { opacity: PRESSED_OPACITY }]}
       >
-        <View style={styles.nameLine}>
-          <Text variant="titleMedium" style={styles.name}>
-            {store.name}
-          </Text>
-          <Icon name="chevron-right" size={18} color="onSurfaceVariant" />
-        </View>
-        <Text variant="bodySmall">{formatStoreFacts(store, units)}</Text>
+        <LinkTitle variant="titleMedium" title={store.name} />
+        <Text variant="bodySmall">{facts}</Text>
       </Pressable>
       <Button
         label="Directions"
@@ -52,6 +48,4 @@ const styles = StyleSheet.create({
   // On a shared line the link takes the spare width. On its own line the button does.
   link: { flexGrow: 100, flexShrink: 1, minHeight: MIN_TOUCH_TARGET, justifyContent: "center" },
   button: { flexGrow: 1 },
-  nameLine: { flexDirection: "row", alignItems: "center" },
-  name: { flexShrink: 1 },
 });

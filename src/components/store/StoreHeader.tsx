@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconCircle } from "@/components/IconCircle";
 import { Text } from "@/components/Text";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { useMe } from "@/hooks/use-me";
 import type { Store } from "@/lib/api/generated";
 import { formatStoreFacts } from "@/lib/store-facts";
@@ -9,9 +10,10 @@ import { spacing } from "@/theme/tokens";
 
 export function StoreHeader({ store }: { store: Store }): ReactNode {
   const { units } = useMe();
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.header}>
-      <IconCircle icon="storefront-outline" size={56} />
+      {!isNarrow && <IconCircle icon="storefront-outline" size={56} />}
       <View style={styles.text}>
         <Text variant="headlineMedium" role="heading">
           {store.name}

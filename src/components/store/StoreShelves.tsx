@@ -11,6 +11,7 @@ import { formatBottleFacts } from "@/lib/bottle-facts";
 import { openDirections } from "@/lib/directions";
 import { getPageItems } from "@/lib/paging";
 import { StoreHeader } from "./StoreHeader";
+import { StoreMap } from "./StoreMap";
 
 const HUNTING_STATUS = { status: <Badge kind="hunting" />, statusLabel: "Hunting" };
 
@@ -42,6 +43,7 @@ export function StoreShelves({ store, query, refreshStore }: StoreShelvesProps):
       header={
         <>
           <StoreHeader store={store} />
+          <StoreMap store={store} />
           <Button label="Directions" icon="directions" onPress={() => void openDirections(store)} />
           {sightings.length > 0 && <SectionHeader title="On the shelves" />}
         </>

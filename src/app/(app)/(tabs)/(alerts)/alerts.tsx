@@ -37,7 +37,9 @@ export default function AlertsScreen(): ReactNode {
     if ("sighting" in row) return <AlertCard alert={row} />;
     return (
       <View style={styles.dayRow}>
-        <GroupLabel>{row.dayLabel}</GroupLabel>
+        <View style={styles.dayLabel}>
+          <GroupLabel>{row.dayLabel}</GroupLabel>
+        </View>
         {index === 0 && unreadCount > 0 && (
           <Button label="Mark all read" variant="text" isCompact onPress={markAllRead} />
         )}
@@ -90,7 +92,8 @@ const styles = StyleSheet.create({
     alignContent: "center",
     alignItems: "center",
     justifyContent: "space-between",
-    marginTop: -spacing.sm,
+    marginTop: -spacing.xs,
     marginBottom: -spacing.md,
   },
+  dayLabel: { paddingBottom: spacing.sm },
 });
