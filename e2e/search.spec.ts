@@ -50,6 +50,7 @@ test.describe("with a signal", () => {
 
     await page.getByLabel("Find a bottle").fill(bottle.name);
     await page.getByRole("dialog").getByText(bottle.name).click();
+    await page.getByRole("button", { name: "Save barcode" }).click();
 
     await expect(page.getByRole("button", { name: `Add ${bottle.name} to hunt` })).toBeVisible();
   });

@@ -1,6 +1,7 @@
 import { subMinutes } from "date-fns/subMinutes";
-import { createHuntItem, searchBottles } from "@/lib/api/generated";
+import { createHuntItem } from "@/lib/api/generated";
 import { createUniqueWord, type ApiDriver } from "../support/api-driver";
+import { findBottle } from "../support/catalog";
 import { expect, test } from "../support/fixtures";
 
 const HUNT_LIST = [
@@ -25,8 +26,7 @@ async function createHunter(api: ApiDriver, origin: { lat: number }) {
   const user = await api.createUser();
   const { client } = user;
   for (const [index, { query, ...entry }] of HUNT_LIST.entries()) {
-    const [bottle] = (await searchBottles({ client, query: { query } })).data.items;
-    if (!bottle) throw new Error(`No bottle matches the query "${query}"`);
+    const bottle = await findBottle(user, query);
     const { sighting, ...huntItem } = { sighting: undefined, ...entry };
     if (sighting) {
       const store = await api.createStore({

@@ -7,10 +7,12 @@ test.beforeEach(async ({ api, app }) => {
 
 test("search results", async ({ app, page, capture }) => {
   const field = page.getByRole("searchbox");
-  await field.fill("weller");
-  await expect(page.getByText(/Weller Special Reserve/).first()).toBeVisible();
+  await field.fill("eagle rare");
+  await expect(page.getByText(/nearby from/).first()).toBeVisible();
   await capture("search/results", { includeSmall: true });
 
+  await field.fill("weller");
+  await expect(page.getByText("Weller Special Reserve")).toBeVisible();
   await page
     .getByRole("button", { name: /^Add .+ to hunt$/ })
     .first()
@@ -26,7 +28,7 @@ test("search results", async ({ app, page, capture }) => {
 
   await app.updateDevice({ isOnline: false });
   await field.fill("weller res");
-  await expect(page.getByText(/Weller Antique/)).toBeHidden();
+  await expect(page.getByText("Weller 12 Year")).toBeHidden();
   await capture("search/offline");
 
   await field.fill("qwzx");
@@ -67,6 +69,10 @@ test("create bottle", async ({ page, capture }) => {
   await form.getByRole("radio", { name: "Tequila" }).click();
   await expect(form.getByText("Is it already in the catalog?")).toBeVisible();
   await capture("search/create-duplicate");
+
+  await form.getByRole("button", { name: "Close" }).click();
+  await expect(page.getByText("Discard this bottle?")).toBeVisible();
+  await capture("search/create-discard");
 });
 
 test("barcode", async ({ page, capture }) => {
@@ -82,4 +88,7 @@ test("barcode", async ({ page, capture }) => {
   await page.getByLabel("Find a bottle").fill("black");
   await expect(page.getByText(/Black/).first()).toBeVisible();
   await capture("search/bottle-picker");
+
+  await page.getByText(/Black/).first().click();
+  await capture("search/barcode-confirmation");
 });

@@ -30,7 +30,7 @@ export function EmptyState({
 }: EmptyStateProps): ReactNode {
   return (
     <View style={styles.container}>
-      <View style={styles.illustration}>
+      <View style={[styles.illustration, icon && styles.icon]}>
         {icon ? (
           <IconCircle icon={icon} tone={tone} size={88} />
         ) : (
@@ -42,7 +42,7 @@ export function EmptyState({
       <Text variant="headlineSmall" role="heading" align="center">
         {title}
       </Text>
-      <Text color="onSurfaceVariant" align="center">
+      <Text color="onSurfaceVariant" align="center" style={styles.message}>
         {message}
       </Text>
       {action && <Button {...action} style={styles.action} />}
@@ -54,5 +54,7 @@ export function EmptyState({
 const styles = StyleSheet.create({
   container: { gap: spacing.sm, padding: spacing.md },
   illustration: { alignItems: "center", paddingBottom: spacing.sm },
+  icon: { paddingTop: spacing.xl },
+  message: { alignSelf: "center", width: "100%", maxWidth: 300 },
   action: { marginTop: spacing.sm },
 });

@@ -1,5 +1,8 @@
-import type { ReactNode } from "react";
+import { createContext, type ReactNode } from "react";
 import { Modal } from "react-native";
+import { Portal } from "react-native-paper";
+
+export const InsideModalContext = createContext(false);
 
 interface FullScreenModalProps {
   isVisible: boolean;
@@ -24,7 +27,9 @@ export function FullScreenModal({
       statusBarTranslucent
       navigationBarTranslucent
     >
-      {children}
+      <InsideModalContext value>
+        <Portal.Host>{children}</Portal.Host>
+      </InsideModalContext>
     </Modal>
   );
 }

@@ -1,8 +1,17 @@
-import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, type ViewStyle } from "react-native";
+import { use, type ReactNode } from "react";
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from "react-native";
+import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { spacing } from "@/theme/tokens";
+import { InsideModalContext } from "./FullScreenModal";
 
 interface OverlayProps {
   isVisible: boolean;
@@ -13,7 +22,7 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** A native Modal: unlike Paper's Portal, it keeps React contexts and covers modal screens. */
+/** The backdrop and keyboard avoidance of a sheet or dialog. */
 export function Overlay({
   isVisible,
   accessibilityLabel,
@@ -23,6 +32,45 @@ export function Overlay({
 }: OverlayProps): ReactNode {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const isInsideModal = use(InsideModalContext);
+  const content = (
+    <KeyboardAvoidingView
+      behavior="padding"
+      onAccessibilityEscape={onDismiss}
+      style={{
+        flex: 1,
+        justifyContent,
+        backgroundColor: colors.backdrop,
+        paddingTop: insets.top + spacing.lg,
+      }}
+    >
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onDismiss}
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+    </KeyboardAvoidingView>
+  );
+
+  // On iOS, dismissing a Modal that presents a second one dismisses only the second.
+  if (isInsideModal) {
+    return (
+      isVisible && (
+        <Portal>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={accessibilityLabel}
+            style={StyleSheet.absoluteFill}
+          >
+            {content}
+          </View>
+        </Portal>
+      )
+    );
+  }
   return (
     <Modal
       visible={isVisible}
@@ -33,24 +81,7 @@ export function Overlay({
       statusBarTranslucent
       navigationBarTranslucent
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        onAccessibilityEscape={onDismiss}
-        style={{
-          flex: 1,
-          justifyContent,
-          backgroundColor: colors.backdrop,
-          paddingTop: insets.top + spacing.lg,
-        }}
-      >
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onDismiss}
-          style={StyleSheet.absoluteFill}
-        />
-        {children}
-      </KeyboardAvoidingView>
+      {content}
     </Modal>
   );
 }

@@ -29,7 +29,6 @@ import { useOrigin } from "./use-origin";
 
 export const BOTTLES_QUERY_KEY = ["bottles"] as const;
 
-const SUGGESTION_COUNT = 8;
 const MIN_SIMILAR_NAME_LENGTH = 3;
 
 interface BottleFilter {
@@ -54,7 +53,8 @@ export function useBottles(filter: BottleFilter | null): BottlesQuery {
   const origin = useOrigin();
   return useInfiniteQuery({
     ...PAGING_OPTIONS,
-    queryKey: [...BOTTLES_QUERY_KEY, "search", filter, origin],
+    queryKey: [...BOTTLES_QUERY_KEY, "search", filter],
+    meta: { usesOrigin: true },
     queryFn: async ({ pageParam: cursor, signal }) =>
       (await searchBottles({ client, query: { ...filter, ...origin, cursor }, signal })).data,
     enabled: filter !== null,
@@ -67,9 +67,7 @@ export function useSuggestedBottles(): UseQueryResult<Bottle[]> {
   const client = useApiClient();
   return useQuery({
     queryKey: [...BOTTLES_QUERY_KEY, "suggested"],
-    queryFn: async ({ signal }) =>
-      (await listHuntSuggestions({ client, query: { limit: SUGGESTION_COUNT }, signal })).data
-        .items,
+    queryFn: async ({ signal }) => (await listHuntSuggestions({ client, signal })).data.items,
   });
 }
 

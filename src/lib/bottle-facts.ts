@@ -30,9 +30,11 @@ export function formatSize(sizeMl: number): string {
 
 /** "Bourbon · 90 proof · 750 mL" */
 export function formatBottleFacts(bottle: Pick<Bottle, "category" | "proof" | "sizeMl">): string {
-  return joinDetails([
-    CATEGORY_LABELS[bottle.category],
+  const measures = joinDetails([
     bottle.proof !== null && `${bottle.proof} proof`,
     bottle.sizeMl !== null && formatSize(bottle.sizeMl),
   ]);
+  // "Other" describes nothing, so it appears only when there is no other fact.
+  if (bottle.category === "other" && measures) return measures;
+  return joinDetails([CATEGORY_LABELS[bottle.category], measures]);
 }

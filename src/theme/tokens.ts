@@ -14,6 +14,7 @@ export const brand = {
   navyDeep: "#14243B",
   navyLight: "#27456F",
   amber: "#F0B254",
+  red: "#B3261E",
   cream: "#FBF3E2",
   mist: "#C9D5E6",
   white: "#FFFFFF",

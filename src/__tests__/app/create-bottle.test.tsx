@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { createPage } from "../support/factories";
 import { fakeApi } from "../support/fake-api";
+import { pressButton } from "../support/interactions";
 import { advanceTime, renderApp } from "../support/render-app";
 import { createBottleResult, enterText } from "../support/search";
 
@@ -20,7 +21,7 @@ beforeEach(async () => {
   fakeApi.respond("GET /similar-bottles", createPage([]));
   await renderApp({ path: "/search" });
   await enterText("Search bottles", "Copper Fox Sassy");
-  fireEvent.press(await screen.findByRole("button", { name: "Create bottle" }));
+  await pressButton("Create bottle");
 });
 
 test("sends the searched name with the typed facts", async () => {

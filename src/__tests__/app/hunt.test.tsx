@@ -9,6 +9,7 @@ import {
   createUser,
 } from "../support/factories";
 import { fakeApi } from "../support/fake-api";
+import { pressButton } from "../support/interactions";
 import { advanceTime, renderApp } from "../support/render-app";
 
 const EAGLE_RARE_ROW = { name: /^Eagle Rare 10 Year,/ };
@@ -88,7 +89,7 @@ describe("query states", () => {
     await screen.findByText("Try again later.");
     fakeApi.respond("GET /hunt-items", createHuntItemPage([createHuntItem()]));
 
-    fireEvent.press(screen.getByRole("button", { name: "Retry" }));
+    await pressButton("Retry");
 
     expect(await screen.findByRole("button", EAGLE_RARE_ROW)).toBeOnTheScreen();
   });
@@ -127,8 +128,7 @@ describe("row actions", () => {
     await renderHunt([item]);
     await runRowAction("toggleBagged");
 
-    fireEvent.press(await screen.findByRole("button", { name: "Undo" }));
-    await advanceTime(0);
+    await pressButton("Undo");
 
     expect(fakeApi.getRequests(`PATCH /hunt-items/${item.id}`).map(({ body }) => body)).toEqual([
       { status: "bagged" },
@@ -143,8 +143,7 @@ describe("row actions", () => {
     await renderHunt([item]);
     await runRowAction("delete");
 
-    fireEvent.press(await screen.findByRole("button", { name: "Undo" }));
-    await advanceTime(0);
+    await pressButton("Undo");
 
     expect(fakeApi.getRequests("POST /hunt-items")).toMatchObject([
       { body: { bottleId: item.bottleId, status: "hunting", maxPriceCents: 6000 } },
@@ -167,8 +166,7 @@ describe("the maximum price", () => {
   async function submitMaxPrice(text: string) {
     await runRowAction("editMaxPrice");
     fireEvent.changeText(screen.getByLabelText("Maximum price in dollars"), text);
-    fireEvent.press(screen.getByRole("button", { name: "Save" }));
-    await advanceTime(0);
+    await pressButton("Save");
   }
 
   test("is shown on the row", async () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createHuntItem, createHuntItemPage, createPage } from "../support/factories";
 import { fakeApi } from "../support/fake-api";
+import { pressButton } from "../support/interactions";
 import { advanceTime, renderApp } from "../support/render-app";
 import { createBottleResult, enterText } from "../support/search";
 
@@ -13,7 +14,7 @@ async function renderSearch(text: string) {
 async function openSearchAfterHunt() {
   fakeApi.respond("GET /hunt-items", createHuntItemPage([createHuntItem()]));
   const app = await renderApp();
-  fireEvent.press(await screen.findByRole("button", { name: "Add bottle" }));
+  await pressButton("Add bottle");
   return app;
 }
 
@@ -47,8 +48,7 @@ test('shows "Already on your list" when the server rejects a second addition', a
   });
   const { device } = await renderSearch("eagle");
 
-  fireEvent.press(await screen.findByRole("button", { name: "Add Eagle Rare 10 Year to hunt" }));
-  await advanceTime(0);
+  await pressButton("Add Eagle Rare 10 Year to hunt");
 
   expect(device.getState().toasts).toEqual(["Already on your list"]);
 });
@@ -79,6 +79,15 @@ test("finds a bottle of the cached hunt list while offline", async () => {
   await enterText("Search bottles", "rare eag");
 
   expect(await screen.findByText("Bourbon · 90 proof · 750 mL")).toBeOnTheScreen();
+});
+
+test("marks an offline match that is on the hunt list", async () => {
+  const { device } = await openSearchAfterHunt();
+  act(() => device.update({ isOnline: false }));
+
+  await enterText("Search bottles", "eagle");
+
+  expect(await screen.findByLabelText("Eagle Rare 10 Year is on your list")).toBeOnTheScreen();
 });
 
 test("falls back to cached bottles when the server does not answer", async () => {

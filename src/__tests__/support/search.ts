@@ -1,6 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native";
 import type { BottleResult } from "@/lib/api/generated";
 import { createBottle } from "./factories";
+import { fillField } from "./interactions";
 import { advanceTime } from "./render-app";
 
 export function createBottleResult(overrides: Partial<BottleResult> = {}): BottleResult {
@@ -10,6 +10,6 @@ export function createBottleResult(overrides: Partial<BottleResult> = {}): Bottl
 
 /** Types into a field and advances past the search debounce. */
 export async function enterText(label: string, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await fillField(label, text);
   await advanceTime(500);
 }

@@ -1,6 +1,5 @@
 import { useRef, useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
 import { Card } from "@/components/Card";
 import {
   CreateBottleScreen,
@@ -22,11 +21,15 @@ interface PickerStepsProps {
   canCreate?: boolean;
   /** Opens Create bottle with these values, skipping the search. */
   initialDraft?: Partial<BottleFormValues>;
-  /** Shows a spinner on this bottle while the caller saves the choice. */
-  pendingBottleId?: string;
   /** Receives the chosen or created bottle. The caller then hides the picker. */
   onSelect: (bottle: Bottle) => void;
   onDismiss: () => void;
+}
+
+interface BottlePickerProps extends PickerStepsProps {
+  isVisible: boolean;
+  /** Dialogs that open over the picker. */
+  children?: ReactNode;
 }
 
 const DEFAULT_TITLE = "Pick a bottle";
@@ -36,7 +39,6 @@ function PickerSteps({
   initialQuery = "",
   canCreate = true,
   initialDraft,
-  pendingBottleId,
   onSelect,
   onDismiss,
   formRef,
@@ -73,11 +75,7 @@ function PickerSteps({
         onCreate={canCreate ? setDraft : undefined}
         renderMatch={(bottle) => (
           <Card isPadded={false}>
-            <BottleListRow
-              bottle={bottle}
-              onPress={() => onSelect(bottle)}
-              trailing={bottle.id === pendingBottleId && <ActivityIndicator aria-label="Saving" />}
-            />
+            <BottleListRow bottle={bottle} onPress={() => onSelect(bottle)} />
           </Card>
         )}
       />
@@ -86,10 +84,7 @@ function PickerSteps({
 }
 
 /** A full-screen catalog search, with Create bottle, that returns one bottle. */
-export function BottlePicker({
-  isVisible,
-  ...stepProps
-}: PickerStepsProps & { isVisible: boolean }): ReactNode {
+export function BottlePicker({ isVisible, children, ...stepProps }: BottlePickerProps): ReactNode {
   const formRef = useRef<CreateBottleHandle>(null);
   return (
     <FullScreenModal
@@ -100,6 +95,7 @@ export function BottlePicker({
       }
     >
       <PickerSteps {...stepProps} formRef={formRef} />
+      {children}
     </FullScreenModal>
   );
 }

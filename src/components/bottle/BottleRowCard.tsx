@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Card, type AccessibilityActionProps } from "@/components/Card";
 import { Text } from "@/components/Text";
 import { useAppTheme } from "@/hooks/use-app-theme";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { formatPrice } from "@/lib/format";
 import { radius, spacing } from "@/theme/tokens";
 import type { IllustratedBottle } from "./BottleIllustration";
@@ -43,6 +44,7 @@ export function BottleRowCard({
   ...pressProps
 }: BottleRowCardProps): ReactNode {
   const { colors } = useAppTheme();
+  const isStacked = useIsNarrow();
   const price = priceCents === null ? null : formatPrice(priceCents);
   const color = isGone ? "onSurfaceVariant" : "onSurface";
   const labelParts = [
@@ -55,6 +57,13 @@ export function BottleRowCard({
     priceNote,
     statusLabel,
   ];
+  const priceText = price !== null && (
+    <Text variant="price" color={color} style={isGone && styles.gonePrice}>
+      {price}
+    </Text>
+  );
+  const priceNoteText = priceNote ? <Text variant="bodySmall">{priceNote}</Text> : null;
+  const statusView = status ? <View style={styles.status}>{status}</View> : null;
 
   return (
     <Card
@@ -71,23 +80,26 @@ export function BottleRowCard({
           <Text variant="titleMedium" color={color} style={styles.fill}>
             {bottle.name}
           </Text>
-          {price !== null && (
-            <Text variant="price" color={color} style={isGone && styles.gonePrice}>
-              {price}
-            </Text>
-          )}
+          {!isStacked && priceText}
         </View>
         <View style={styles.line}>
           <Text variant="bodySmall" style={styles.fill}>
             {subtitle}
           </Text>
-          {priceNote ? <Text variant="bodySmall">{priceNote}</Text> : null}
+          {!isStacked && priceNoteText}
         </View>
         <View style={styles.badgeLine}>
           {badges}
           {note ? <Text variant="bodySmall">{note}</Text> : null}
-          {status ? <View style={styles.status}>{status}</View> : null}
+          {!isStacked && statusView}
         </View>
+        {isStacked && (
+          <View style={styles.badgeLine}>
+            {priceText}
+            {priceNoteText}
+            {statusView}
+          </View>
+        )}
       </View>
     </Card>
   );

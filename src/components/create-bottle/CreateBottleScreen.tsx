@@ -7,6 +7,7 @@ import {
   type Ref,
 } from "react";
 import { StyleSheet, View } from "react-native";
+import { BottleThumbnail } from "@/components/bottle/BottleThumbnail";
 import { Button } from "@/components/Button";
 import { ChipRow } from "@/components/ChipRow";
 import { ConfirmDialog } from "@/components/ConfirmDialog";
@@ -92,7 +93,7 @@ export function CreateBottleScreen({
 
   function requestClose(): void {
     if (form.state.isDefaultValue) onClose();
-    else setIsDiscardVisible(true);
+    else setIsDiscardVisible((isVisible) => !isVisible);
   }
   useImperativeHandle(ref, () => ({ requestClose }));
 
@@ -131,8 +132,17 @@ export function CreateBottleScreen({
         </>
       }
     >
-      {renderTextField("name")}
-      {renderTextField("brand")}
+      <View style={styles.row}>
+        <BottleThumbnail
+          bottle={{ brand: values.brand, category: values.category ?? "bourbon" }}
+          width={76}
+          height={124}
+        />
+        <View style={styles.names}>
+          {renderTextField("name")}
+          {renderTextField("brand")}
+        </View>
+      </View>
       <DuplicateBottles
         title="Is it already in the catalog?"
         bottles={similarBottles}
@@ -191,5 +201,6 @@ export function CreateBottleScreen({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.md },
+  names: { flex: 1, gap: spacing.md },
   scanButton: { paddingTop: 6 },
 });

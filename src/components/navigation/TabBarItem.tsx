@@ -6,7 +6,7 @@ import { Icon, type IconName } from "@/components/Icon";
 import { IconCircle } from "@/components/IconCircle";
 import { Text } from "@/components/Text";
 import { useAppTheme } from "@/hooks/use-app-theme";
-import { fontFamily, PRESSED_OPACITY, radius, spacing } from "@/theme/tokens";
+import { brand, fontFamily, PRESSED_OPACITY, radius, spacing } from "@/theme/tokens";
 
 const MAX_DISPLAYED_COUNT = 99;
 /** Five labels share one line, so they scale less than other text. */
@@ -90,5 +90,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   raised: { position: "absolute", bottom: -spacing.xs },
-  count: { position: "absolute", top: -2, right: 6, fontFamily: fontFamily.bold, fontSize: 11 },
+  count: {
+    position: "absolute",
+    top: -2,
+    right: 6,
+    backgroundColor: brand.red,
+    color: brand.white,
+    fontFamily: fontFamily.bold,
+    fontSize: 11,
+  },
 });

@@ -1,8 +1,11 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
+import { Keyboard } from "react-native";
 import { BottlePicker } from "@/components/bottle/BottlePicker";
+import { ConfirmDialog } from "@/components/ConfirmDialog";
 import { useAdapters } from "@/contexts/adapters-context";
 import { useAttachBarcode } from "@/hooks/use-bottles";
 import type { Bottle } from "@/lib/api/generated";
+import { formatBottleFacts } from "@/lib/bottle-facts";
 
 interface AttachBarcodePickerProps {
   /** Null hides the picker. */
@@ -13,19 +16,22 @@ interface AttachBarcodePickerProps {
 export function AttachBarcodePicker({ upc, onDismiss }: AttachBarcodePickerProps): ReactNode {
   const { toast } = useAdapters();
   const attachment = useAttachBarcode();
+  const [bottle, setBottle] = useState<Bottle | null>(null);
 
-  function attachToBottle({ id }: Bottle): void {
-    if (upc === null || attachment.isPending) return;
-    attachment.mutate(
-      { id, upc },
-      {
-        onSuccess: () => {
-          toast.show("Barcode saved. Thanks!");
-          onDismiss();
-        },
-        onError: (error) => toast.show(error.message),
-      },
-    );
+  function selectBottle(selectedBottle: Bottle): void {
+    Keyboard.dismiss();
+    attachment.reset();
+    setBottle(selectedBottle);
+  }
+
+  function closePicker(): void {
+    setBottle(null);
+    onDismiss();
+  }
+
+  function handleSuccess(): void {
+    toast.show("Barcode saved. Thanks!");
+    closePicker();
   }
 
   return (
@@ -33,9 +39,21 @@ export function AttachBarcodePicker({ upc, onDismiss }: AttachBarcodePickerProps
       isVisible={upc !== null}
       title="Which bottle is it on?"
       canCreate={false}
-      pendingBottleId={attachment.isPending ? attachment.variables.id : undefined}
-      onSelect={attachToBottle}
-      onDismiss={onDismiss}
-    />
+      onSelect={selectBottle}
+      onDismiss={closePicker}
+    >
+      {bottle && upc !== null && (
+        <ConfirmDialog
+          isVisible
+          title="Save this barcode?"
+          message={`Every hunter who scans it will get ${bottle.name} (${formatBottleFacts(bottle)}).`}
+          confirmLabel="Save barcode"
+          isPending={attachment.isPending}
+          error={attachment.error?.message}
+          onConfirm={() => attachment.mutate({ id: bottle.id, upc }, { onSuccess: handleSuccess })}
+          onDismiss={() => setBottle(null)}
+        />
+      )}
+    </BottlePicker>
   );
 }

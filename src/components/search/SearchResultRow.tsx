@@ -16,7 +16,12 @@ function formatAvailability({ storeCount, lowestPriceCents }: BottleResult["near
   return `${storeCount} nearby ${storeCount === 1 ? "at" : "from"} ${formatShortPrice(lowestPriceCents)}`;
 }
 
-export function SearchResultRow({ bottle }: { bottle: BottleMatch }): ReactNode {
+interface SearchResultRowProps {
+  bottle: BottleMatch;
+  isOnList: boolean;
+}
+
+export function SearchResultRow({ bottle, isOnList }: SearchResultRowProps): ReactNode {
   const availability = bottle.nearby?.storeCount ? formatAvailability(bottle.nearby) : null;
   return (
     <Card isPadded={false}>
@@ -24,9 +29,7 @@ export function SearchResultRow({ bottle }: { bottle: BottleMatch }): ReactNode 
         bottle={bottle}
         onPress={() => router.push(`/bottles/${bottle.id}`)}
         // The key keeps a pending addition from moving to another bottle in a recycled row.
-        trailing={
-          <AddToHuntButton key={bottle.id} bottle={bottle} isOnList={Boolean(bottle.huntItem)} />
-        }
+        trailing={<AddToHuntButton key={bottle.id} bottle={bottle} isOnList={isOnList} />}
       >
         {(availability !== null || bottle.isAllocated) && (
           <View style={styles.badges}>

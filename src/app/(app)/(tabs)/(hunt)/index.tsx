@@ -19,6 +19,9 @@ import type { HuntItem, HuntStatus } from "@/lib/api/generated";
 import { getPageItems } from "@/lib/paging";
 import { spacing } from "@/theme/tokens";
 
+/** The gestures are explained only while the list is short. */
+const MAX_HINT_ITEM_COUNT = 3;
+
 type HuntFilter = HuntStatus | "all";
 
 /** A string is a group label. */
@@ -45,8 +48,9 @@ export default function HuntScreen(): ReactNode {
   const itemCount = huntingCount + baggedCount;
   const filter = itemCount > 0 ? selectedFilter : "all";
   const rows = getRows(getPageItems(query.data), filter);
+  const isHintVisible = filter === "all" && huntingCount > 0 && itemCount <= MAX_HINT_ITEM_COUNT;
 
-  // Filters apply to the one cached list, so that they work offline. Bagged items are on its last pages.
+  // Filters apply to the one cached list so that they work offline. Bagged items come last in it.
   const { fetchNextPage } = query;
   const needsNextPage =
     filter === "bagged" && query.hasNextPage && !query.isFetching && !query.isError;
@@ -111,7 +115,7 @@ export default function HuntScreen(): ReactNode {
           )
         }
         footer={
-          rows.length > 0 && (
+          isHintVisible && (
             <Text variant="bodySmall" align="center">
               {"Swipe right to bag, left to delete.\nTouch and hold to set a maximum price."}
             </Text>

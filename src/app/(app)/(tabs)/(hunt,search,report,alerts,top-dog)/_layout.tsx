@@ -1,8 +1,14 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
-// The other tabs need no anchor: expo-router defaults to the route that is named like its group.
-export const unstable_settings = { hunt: { anchor: "index" } };
+/** The first screen of each stack, which is also where Back leads after a deep link. */
+export const unstable_settings = {
+  hunt: { anchor: "index" },
+  search: { anchor: "search" },
+  report: { anchor: "report" },
+  alerts: { anchor: "alerts" },
+  "top-dog": { anchor: "top-dog" },
+};
 
 /** Each tab gets its own stack, so the routes in this directory open inside the current tab. */
 export default function TabStackLayout(): ReactNode {

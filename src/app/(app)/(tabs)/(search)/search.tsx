@@ -11,8 +11,10 @@ import { CategoryFilter } from "@/components/search/CategoryFilter";
 import { ScanBarcodeButton } from "@/components/search/ScanBarcodeButton";
 import { SearchResultRow } from "@/components/search/SearchResultRow";
 import { SearchField } from "@/components/SearchField";
+import { useHuntItems } from "@/hooks/use-hunt-items";
 import type { Bottle, BottleCategory } from "@/lib/api/generated";
 import type { BottleFormValues } from "@/lib/bottle-form";
+import { getPageItems } from "@/lib/paging";
 import { spacing } from "@/theme/tokens";
 
 export default function SearchScreen(): ReactNode {
@@ -22,6 +24,8 @@ export default function SearchScreen(): ReactNode {
   const [category, setCategory] = useState<BottleCategory>();
   const [draft, setDraft] = useState<Partial<BottleFormValues>>();
   const [unknownUpc, setUnknownUpc] = useState<string | null>(null);
+  // Offline matches have no `huntItem`, so the cached hunt list marks them.
+  const listedBottleIds = new Set(getPageItems(useHuntItems().data).map((item) => item.bottleId));
 
   // "Add bottle" on the Hunt tab passes `focus`, which saves the tap on the field.
   useEffect(() => {
@@ -56,7 +60,12 @@ export default function SearchScreen(): ReactNode {
         <BottleSearchList
           text={text}
           category={category}
-          renderMatch={(bottle) => <SearchResultRow bottle={bottle} />}
+          renderMatch={(bottle) => (
+            <SearchResultRow
+              bottle={bottle}
+              isOnList={Boolean(bottle.huntItem) || listedBottleIds.has(bottle.id)}
+            />
+          )}
           onCreate={setDraft}
           onAttachBarcode={setUnknownUpc}
         />

@@ -1,0 +1,31 @@
+import { createHuntItem, createHuntItemPage } from "../support/factories";
+import { pressControl } from "../support/controls";
+import { fakeApi } from "../support/fake-api";
+import { pressButton } from "../support/interactions";
+import { advanceTime, renderApp } from "../support/render-app";
+
+test.each([
+  ["Search", "/search"],
+  ["Report", "/report"],
+  ["Alerts", "/alerts"],
+  ["Top Dog", "/top-dog"],
+])("the %s tab opens %s", async (label, expectedPathname) => {
+  const { getPathname } = await renderApp();
+
+  await pressControl("tab", label);
+
+  expect(getPathname()).toBe(expectedPathname);
+});
+
+test("pressing the selected tab returns to its first screen", async () => {
+  const item = createHuntItem();
+  fakeApi.respond("GET /hunt-items", createHuntItemPage([item]));
+  const { getPathname } = await renderApp();
+  await pressButton(/^Eagle Rare 10 Year,/);
+  expect(getPathname()).toBe(`/bottles/${item.bottleId}`);
+
+  await pressControl("tab", "Hunt");
+  await advanceTime(100);
+
+  expect(getPathname()).toBe("/");
+});
