@@ -23,7 +23,7 @@ test.describe("at a listed store", () => {
     await capture("review/low-confidence", { includeSmall: true });
 
     await getButton(page, "Show bottle 3 in the photo").click();
-    await capture("review/full-screen-photo");
+    await capture("review/close-up");
     await getButton(page.getByRole("dialog"), "Close").click();
 
     await getButton(page, "Antique 107").click();

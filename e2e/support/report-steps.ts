@@ -26,3 +26,8 @@ export function getItemCard(page: Page, name: string): Locator {
 export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
   return scope.getByRole("button", { name, exact: true });
 }
+
+export async function submitReport(page: Page, buttonName: string): Promise<void> {
+  await getButton(page, buttonName).click();
+  await expect(page.getByText(/^Thanks! You earned/)).toBeVisible();
+}

@@ -23,7 +23,7 @@ export function DiscardDialog({
       isVisible={photoId !== null}
       title="Discard this photo?"
       message="Nothing in it will be reported, and you can't get it back."
-      confirmLabel="Discard"
+      confirmLabel="Yes, discard it"
       cancelLabel="Keep it"
       isDestructive
       isPending={isPending}

@@ -45,7 +45,7 @@ function Thumbnail({ uri, size, status }: ThumbnailProps): ReactNode {
 
 interface QueueRowProps {
   item: QueueItem;
-  /** "compact" puts the actions beside the text, and "full" under it. */
+  /** "compact" puts Review or Retry beside the text, and "full" under it. */
   layout: "compact" | "full";
   onDiscard: () => void;
 }
@@ -62,25 +62,25 @@ export function QueueRow({ item, layout, onDiscard }: QueueRowProps): ReactNode 
   const hasProgressLine = (status.detail ?? status.progress ?? status.retryAtMs) !== undefined;
 
   const openReview = (): void => router.push(`/review/${item.id}`);
-  const retryButton = status.action === "retry" && (
-    <Button label="Retry" variant="text" isCompact onPress={() => void retry(item.id)} />
+  const actionButton = status.action && (
+    <Button
+      isCompact
+      label={status.action === "review" ? "Review" : "Retry"}
+      variant={isCompact && status.action === "retry" ? "text" : "tonal"}
+      onPress={status.action === "review" ? openReview : () => void retry(item.id)}
+    />
   );
-  const reviewButton = <Button label="Review" variant="tonal" isCompact onPress={openReview} />;
-
-  const compactActions =
-    status.action === "review" ? (
-      reviewButton
-    ) : (
-      <View style={styles.compactActions}>
-        {retryButton}
-        <IconButton
-          icon="trash-can-outline"
-          color="onSurfaceVariant"
-          accessibilityLabel="Discard photo"
-          onPress={onDiscard}
-        />
-      </View>
-    );
+  // A compact row has no room for both, and Review can discard the photo too.
+  const discardButton = !(isCompact && status.action === "review") && (
+    <View style={styles.discardButton}>
+      <IconButton
+        icon="trash-can-outline"
+        color="onSurfaceVariant"
+        accessibilityLabel="Discard photo"
+        onPress={onDiscard}
+      />
+    </View>
+  );
 
   return (
     <View role="listitem">
@@ -88,24 +88,17 @@ export function QueueRow({ item, layout, onDiscard }: QueueRowProps): ReactNode 
         title={status.title}
         subtitle={isCompact && hasProgressLine ? undefined : subtitle}
         leading={<Thumbnail uri={item.photoUri} size={THUMBNAIL_SIZES[layout]} status={status} />}
-        trailing={isCompact && compactActions}
-        onPress={isCompact && isEditable ? openReview : undefined}
+        trailing={
+          <View style={styles.trailing}>
+            {isCompact && actionButton}
+            {discardButton}
+          </View>
+        }
+        onPress={isEditable ? openReview : undefined}
       >
         <QueueProgress status={status} />
       </ListRow>
-      {!isCompact && (
-        <View style={styles.actions}>
-          <Button
-            label="Discard"
-            accessibilityLabel="Discard photo"
-            variant="text"
-            isCompact
-            onPress={onDiscard}
-          />
-          {retryButton}
-          {isEditable && reviewButton}
-        </View>
-      )}
+      {!isCompact && actionButton && <View style={styles.action}>{actionButton}</View>}
     </View>
   );
 }
@@ -119,13 +112,7 @@ const styles = StyleSheet.create({
     padding: 2,
     borderRadius: radius.full,
   },
-  compactActions: { flexDirection: "row", marginRight: -spacing.sm },
-  actions: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "flex-end",
-    gap: spacing.sm,
-    paddingHorizontal: 14,
-    paddingBottom: spacing.md,
-  },
+  trailing: { flexDirection: "row" },
+  discardButton: { marginRight: -spacing.sm },
+  action: { paddingHorizontal: 14, paddingTop: spacing.xs, paddingBottom: 10 },
 });

@@ -5,6 +5,8 @@ import type { QueueItem } from "@/lib/upload-queue/queue-item";
 import type { QueueError } from "@/lib/upload-queue/queued-photo";
 import type { Tone } from "@/theme/tones";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 /** Any other failure is caused by the photo itself, so a retry would repeat it. */
 const RETRYABLE_FAILURE_CODES: QueueError["code"][] = [
   "attempts_exhausted",
@@ -78,7 +80,7 @@ export function formatRetryMessage(secondCount: number): string {
   if (secondCount === 0) return "Weak signal. Trying again now.";
   const delay =
     secondCount < secondsInMinute
-      ? `${secondCount} s`
-      : `${Math.round(secondCount / secondsInMinute)} min`;
+      ? `${secondCount}${NO_BREAK_SPACE}s`
+      : `${Math.round(secondCount / secondsInMinute)}${NO_BREAK_SPACE}min`;
   return `Weak signal. Trying again in ${delay}.`;
 }

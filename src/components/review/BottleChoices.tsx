@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { BottlePicker } from "@/components/bottle/BottlePicker";
 import { Chip } from "@/components/Chip";
+import { useAppTheme } from "@/hooks/use-app-theme";
 import type { Bottle } from "@/lib/api/generated";
 import { getBottleFormValues, getChoices } from "@/lib/review/question";
 import type { ReviewRow } from "@/lib/review/rows";
@@ -17,6 +18,7 @@ interface BottleChoicesProps {
 
 /** The ways to set an item's bottle: a candidate, a new bottle, another size or a search. */
 export function BottleChoices({ row, isVisible, onSelect }: BottleChoicesProps): ReactNode {
+  const { colors } = useAppTheme();
   const [dialog, setDialog] = useState<"search" | "create" | "size" | null>(null);
   const { detection } = row;
   const { bottle } = row.item;
@@ -31,7 +33,9 @@ export function BottleChoices({ row, isVisible, onSelect }: BottleChoicesProps):
   return (
     <>
       {isVisible && (
-        <View style={styles.chips}>
+        <View
+          style={[styles.chips, bottle && [styles.panel, { backgroundColor: colors.background }]]}
+        >
           {choices.map((choice) => (
             <Chip
               key={choice.bottle.id}
@@ -74,4 +78,11 @@ export function BottleChoices({ row, isVisible, onSelect }: BottleChoicesProps):
 
 const styles = StyleSheet.create({
   chips: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+  // Spans the card, which sets the corrections apart from the toggles under them.
+  panel: {
+    marginHorizontal: -spacing.md,
+    marginVertical: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
 });

@@ -19,16 +19,9 @@ interface ItemCardProps {
   row: ReviewRow;
   onChange: (item: ReviewItem) => void;
   onRemove: () => void;
-  onShowInPhoto: () => void;
 }
 
-export function ItemCard({
-  photo,
-  row,
-  onChange,
-  onRemove,
-  onShowInPhoto,
-}: ItemCardProps): ReactNode {
+export function ItemCard({ photo, row, onChange, onRemove }: ItemCardProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const { item, detection, needsAttention } = row;
   const name = item.bottle?.name ?? `Bottle ${detection?.number}`;
@@ -42,7 +35,7 @@ export function ItemCard({
     <Card isPadded={false} style={needsAttention && MARKED_CARD_STYLE}>
       <View role="group" aria-label={name} style={styles.content}>
         <View style={styles.header}>
-          <ItemThumbnail photo={photo} row={row} onPress={onShowInPhoto} />
+          <ItemThumbnail photo={photo} row={row} />
           <ItemTitle
             row={row}
             isExpanded={isExpanded}

@@ -72,6 +72,6 @@ export function ItemFields({ row, onChange }: ItemFieldsProps): ReactNode {
 
 const styles = StyleSheet.create({
   fields: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm, rowGap: spacing.xs },
-  price: { flexGrow: 1, flexBasis: 92 },
+  price: { flexGrow: 1, flexBasis: 96, maxWidth: 124 },
   toggles: { flexDirection: "row", flexWrap: "wrap", maxWidth: "100%", columnGap: spacing.sm },
 });

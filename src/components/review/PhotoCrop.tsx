@@ -7,6 +7,7 @@ import { getCropBounds } from "@/lib/review/boxes";
 import { radius } from "@/theme/tokens";
 
 export const CROP_SIZE = { width: 52, height: 60 };
+const CROP_FRAME = { aspectRatio: CROP_SIZE.width / CROP_SIZE.height, boxWidthRatio: 0.8 };
 const IMAGE_LAYOUT_WIDTH = 400;
 
 interface PhotoCropProps {
@@ -22,7 +23,7 @@ interface PhotoCropProps {
 export function PhotoCrop({ uri, photoSize, box }: PhotoCropProps): ReactNode {
   const { colors } = useAppTheme();
   const { width, height } = CROP_SIZE;
-  const [x = 0, y = 0, widthScale = 1] = getCropBounds(photoSize, box, width / height);
+  const [x = 0, y = 0, widthScale = 1] = getCropBounds(photoSize, box, CROP_FRAME);
 
   return (
     <View style={[styles.frame, { backgroundColor: colors.surfaceVariant }]}>
@@ -40,7 +41,7 @@ export function PhotoCrop({ uri, photoSize, box }: PhotoCropProps): ReactNode {
       >
         <Image
           source={uri}
-          alt=""
+          accessibilityLabel=""
           allowDownscaling={false}
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}

@@ -30,7 +30,14 @@ export function PhotoNotice({ photo }: { photo: QueueItem }): ReactNode {
   if (failure)
     return <Notice tone={tone} icon={icon} message={failure.message} action={retryAction} />;
   if (isOnline && !retryAction) {
-    return <Notice tone={tone} icon={icon} title={title} message="Your photo is saved." />;
+    return (
+      <Notice
+        tone={tone}
+        icon={icon}
+        title={title}
+        message="You can close this and finish later."
+      />
+    );
   }
   return (
     <Notice

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import Animated, { FadeIn } from "react-native-reanimated";
+import Animated, { FadeIn, LinearTransition } from "react-native-reanimated";
 import { BottlePicker } from "@/components/bottle/BottlePicker";
 import { Button } from "@/components/Button";
 import { DetailHeader } from "@/components/DetailHeader";
@@ -39,7 +39,6 @@ export function ReviewForm({ photo }: { photo: QueueItem }): ReactNode {
   const { scrollViewRef, contentRef, createCardRef, scrollToCard } = useCardScroll();
   const rows = getReviewRows(items, photo);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const [expandedRows, setExpandedRows] = useState<typeof rows | null>(null);
 
   const hasItems = items.length > 0;
   const isReading = isOnline && !photo.analysis && !photo.failure && photo.retryAtMs === null;
@@ -92,13 +91,7 @@ export function ReviewForm({ photo }: { photo: QueueItem }): ReactNode {
     <Screen hasBottomInset header={header} footer={footer}>
       <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
         <View ref={contentRef} style={[styles.content, submission.isPending && styles.locked]}>
-          <ReviewPhoto
-            photo={photo}
-            rows={rows}
-            isReading={isReading}
-            expandedRows={expandedRows}
-            onExpand={setExpandedRows}
-          />
+          <ReviewPhoto photo={photo} rows={rows} isReading={isReading} />
           <PhotoNotice photo={photo} />
           <View ref={createCardRef(STORE_CARD_ID)} style={styles.store}>
             <StoreCard
@@ -116,13 +109,13 @@ export function ReviewForm({ photo }: { photo: QueueItem }): ReactNode {
               key={row.item.id}
               ref={createCardRef(row.item.id)}
               entering={FadeIn.duration(MOTION_DURATION_MS)}
+              layout={LinearTransition.duration(MOTION_DURATION_MS)}
             >
               <ItemCard
                 photo={photo}
                 row={row}
                 onChange={draft.updateItem}
                 onRemove={() => draft.removeItem(row.item)}
-                onShowInPhoto={() => setExpandedRows([row])}
               />
             </Animated.View>
           ))}

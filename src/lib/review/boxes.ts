@@ -1,20 +1,26 @@
 import type { Box, Photo } from "@/lib/api/generated";
 import { getCoverBounds } from "@/lib/photo-crop";
 
-/** The share of a crop's width or height that its box takes up. */
-const CROP_FILL_RATIO = 0.92;
+/** Limits the zoom: a narrower fraction of a photo has too few pixels to enlarge. */
+const MIN_BOX_WIDTH = 0.03;
 
-/** The photo's bounds, in fractions of a frame that shows all of `box` as large as possible. */
+interface CropFrame {
+  aspectRatio: number;
+  /** The share of the frame's width that the box takes up. */
+  boxWidthRatio: number;
+}
+
+/** The photo's bounds, in fractions of a frame that is zoomed in on `box`. */
 export function getCropBounds(
   { width, height }: Pick<Photo, "width" | "height">,
   box: Box,
-  frameAspectRatio: number,
+  frame: CropFrame,
 ): Box {
   const photo = { width, height, box };
-  const [, , boxWidth = 1, boxHeight = 1] = box;
-  const [, , widthScale = 1, heightScale = 1] = getCoverBounds(photo, frameAspectRatio);
-  const zoom = CROP_FILL_RATIO / Math.max(boxWidth * widthScale, boxHeight * heightScale);
-  return getCoverBounds(photo, frameAspectRatio, Math.max(1, zoom));
+  const [, , boxWidth = 1] = box;
+  const [, , widthScale = 1] = getCoverBounds(photo, frame.aspectRatio);
+  const zoom = frame.boxWidthRatio / (Math.max(boxWidth, MIN_BOX_WIDTH) * widthScale);
+  return getCoverBounds(photo, frame.aspectRatio, Math.max(1, zoom));
 }
 
 /** The detections' indexes, row by row from the top and from left to right within a row. */

@@ -1,4 +1,5 @@
 import type { Bottle, Detection } from "@/lib/api/generated";
+import { zBottleName } from "@/lib/api/generated/zod.gen";
 import { formatSize } from "@/lib/bottle-facts";
 import type { BottleFormValues } from "@/lib/bottle-form";
 import { joinDetails } from "@/lib/format";
@@ -11,6 +12,13 @@ interface Answer {
 interface Question {
   title: string;
   answers: Answer[];
+}
+
+/** Labels are mostly printed in capitals: "COPPER HOLLOW XO" -> "Copper Hollow XO". */
+function formatLabel(label: string): string {
+  return label
+    .slice(0, zBottleName.maxLength ?? undefined)
+    .replace(/\p{Lu}[\p{Lu}'’]{2,}/gu, (word) => word.charAt(0) + word.slice(1).toLowerCase());
 }
 
 function removeBrand({ name, brand }: Bottle): string {
@@ -35,7 +43,7 @@ export function getQuestion({
   candidates,
 }: Pick<Detection, "label" | "candidates">): Question {
   const [first, second] = candidates;
-  if (!first) return { title: `“${label}”`, answers: [] };
+  if (!first) return { title: `“${formatLabel(label)}”`, answers: [] };
   if (!second)
     return { title: `Is this ${first.name}?`, answers: [{ label: "Yes", bottle: first }] };
   if (candidates.every(({ brand }) => brand === first.brand)) {
@@ -53,5 +61,5 @@ export function getChoices(detection: Detection | null, bottle: Bottle | null): 
 
 /** What Create bottle starts with, for a label that is not in the catalog. */
 export function getBottleFormValues({ label, brand, proof }: Detection): Partial<BottleFormValues> {
-  return { name: label, brand: brand ?? "", proof: proof?.toString() ?? "" };
+  return { name: formatLabel(label), brand: brand ?? "", proof: proof?.toString() ?? "" };
 }

@@ -12,6 +12,12 @@ import { Text } from "@/components/Text";
 import { useUploadQueue } from "@/contexts/upload-queue-context";
 import { spacing } from "@/theme/tokens";
 
+/** The queue can be open in any tab, and `dismissTo` does not switch tabs. */
+function openReportTab(): void {
+  router.dismissAll();
+  router.navigate("/report");
+}
+
 function QueueList(): ReactNode {
   const { isLoaded, items } = useUploadQueue();
   const [discardedPhotoId, setDiscardedPhotoId] = useState<string | null>(null);
@@ -25,7 +31,7 @@ function QueueList(): ReactNode {
         action={{
           label: "Report a find",
           icon: "camera",
-          onPress: () => router.dismissTo("/report"),
+          onPress: openReportTab,
         }}
       />
     );
@@ -34,7 +40,7 @@ function QueueList(): ReactNode {
     <>
       <View role="list" style={styles.list}>
         {[...items].reverse().map((item) => (
-          <Card key={item.id} isPadded={false}>
+          <Card key={item.id} isPadded={false} style={styles.card}>
             <QueueRow item={item} layout="full" onDiscard={() => setDiscardedPhotoId(item.id)} />
           </Card>
         ))}
@@ -57,4 +63,5 @@ export default function QueueScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   list: { gap: spacing.md },
+  card: { paddingVertical: spacing.xs },
 });

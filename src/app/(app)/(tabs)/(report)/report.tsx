@@ -4,6 +4,7 @@ import { Notice } from "@/components/Notice";
 import { QueueSummary } from "@/components/queue/QueueSummary";
 import { ModeCards } from "@/components/report/ModeCards";
 import { PermissionGate } from "@/components/report/PermissionGate";
+import { PointsEarned } from "@/components/report/PointsEarned";
 import { PositionNotice } from "@/components/report/PositionNotice";
 import { SuggestedBottleCard } from "@/components/report/SuggestedBottleCard";
 import { Screen } from "@/components/Screen";
@@ -33,37 +34,42 @@ export default function ReportScreen(): ReactNode {
   }
 
   return (
-    <Screen
-      isScrollable
-      header={
-        <TabHeader
-          title="Report a find"
-          subtitle={store ? `You're at ${store.name}` : "Take the photo while you're in the store"}
-          subtitleIcon="store-marker-outline"
-          onSubtitlePress={store ? () => router.push(`/stores/${store.id}`) : undefined}
-        />
-      }
-    >
-      <PermissionGate>
-        {!isOnline && (
-          <Notice
-            icon="cloud-off-outline"
-            title="Offline"
-            message="Photos are saved and sent later"
+    <>
+      <Screen
+        isScrollable
+        header={
+          <TabHeader
+            title="Report a find"
+            subtitle={
+              store ? `You're at ${store.name}` : "Take the photo while you're in the store"
+            }
+            subtitleIcon="store-marker-outline"
+            onSubtitlePress={store ? () => router.push(`/stores/${store.id}`) : undefined}
           />
-        )}
-        <PositionNotice />
-        {suggestedBottleId !== null && (
-          <SuggestedBottleCard bottleId={suggestedBottleId} onDismiss={clearSuggestion} />
-        )}
-        <ModeCards
-          pendingMode={capture.isPending ? capture.variables.mode : undefined}
-          onSelect={(mode) =>
-            capture.mutate({ mode, suggestedBottleId }, { onSuccess: handlePhoto })
-          }
-        />
-      </PermissionGate>
-      <QueueSummary />
-    </Screen>
+        }
+      >
+        <PermissionGate>
+          {!isOnline && (
+            <Notice
+              icon="cloud-off-outline"
+              title="Offline"
+              message="Photos are saved and sent later"
+            />
+          )}
+          <PositionNotice />
+          {suggestedBottleId !== null && (
+            <SuggestedBottleCard bottleId={suggestedBottleId} onDismiss={clearSuggestion} />
+          )}
+          <ModeCards
+            pendingMode={capture.isPending ? capture.variables.mode : undefined}
+            onSelect={(mode) =>
+              capture.mutate({ mode, suggestedBottleId }, { onSuccess: handlePhoto })
+            }
+          />
+        </PermissionGate>
+        <QueueSummary />
+      </Screen>
+      <PointsEarned />
+    </>
   );
 }
