@@ -46,6 +46,8 @@ interface Push {
 type RecognizerScenario = "real" | "fixed" | "eighteen" | "unknown_label" | "empty" | "failure";
 
 const SYLLABLE_COUNT = 4;
+/** Chosen so that no word in a screenshot is offensive. */
+const CONSONANTS = "bdlmrsvwz";
 
 const devApi = createAxios({ baseURL: `${API_URL}/dev` });
 
@@ -54,7 +56,7 @@ export function createUniqueWord(): string {
   const pickLetter = (letters: string): string => letters.charAt(randomInt(letters.length));
   const word = Array.from(
     { length: SYLLABLE_COUNT },
-    () => pickLetter("bdfgklmnprstvz") + pickLetter("aeiou"),
+    () => pickLetter(CONSONANTS) + pickLetter("aeiou"),
   ).join("");
   return word.charAt(0).toUpperCase() + word.slice(1);
 }
