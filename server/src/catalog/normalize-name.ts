@@ -1,13 +1,17 @@
+/** Letters that Unicode does not decompose into a base letter and an accent. */
+const ASCII_SPELLINGS: Record<string, string> = { æ: "ae", ł: "l", ø: "o", œ: "oe", ß: "ss" };
+
 /**
  * Splits a name into lower-case ASCII words and numbers, without accents or apostrophes.
  * Search, the duplicate check and label matching all compare these tokens.
  */
 export function tokenizeName(text: string): string[] {
   const asciiText = text
-    .replace(/['’‘`´ʼ]/g, "")
+    .replace(/['’‘‛`´ʼʻ′＇™]/g, "")
     .normalize("NFKD")
     .replace(/\p{M}/gu, "")
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[æłøœß]/g, (letter) => ASCII_SPELLINGS[letter] ?? letter);
   return asciiText.match(/[a-z]+|\d+(?:\.\d+)?/g) ?? [];
 }
 

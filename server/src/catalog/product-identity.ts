@@ -43,7 +43,14 @@ function isSpiritWord(word: string, index: number, words: string[]): boolean {
 export function getIdentityWords(text: string): string[] {
   return getStandardWords(text)
     .filter((word, index, words) => !STOP_WORDS.has(word) && !isSpiritWord(word, index, words))
-    .map(stemWord);
+    .map(stemWord)
+    .filter((word, index, words) => !(word === "proof" && isNumber(words[index - 1] ?? "")));
+}
+
+/** The name, with the brand before it unless it has the brand already. */
+export function getFullName({ name, brand }: Pick<Product, "name" | "brand">): string {
+  const hasBrand = getIdentityWords(name).join("").includes(getIdentityWords(brand).join(""));
+  return hasBrand ? name : `${brand} ${name}`;
 }
 
 /** The name's identity words, and those that only the brand or the category states. */

@@ -4,11 +4,13 @@ export function createWordSet(text: string): ReadonlySet<string> {
 
 /** Words that one source prints and the next omits, so they never tell two products apart. */
 export const STOP_WORDS = createWordSet(`
-  the and of in by with de no year aged proof kentucky straight whiskey flavored brand
+  the and of in by with de no year aged kentucky straight whiskey flavored brand
 `);
 
 /** Words that people add to a name or leave out: "Double Black Label", "Barrel Proof Batch". */
-export const FILLER_WORDS = createWordSet("label batch edition release series finish finished");
+export const FILLER_WORDS = createWordSet(
+  "label batch edition release series finish finished liqueur proof",
+);
 
 /** Words for a type of spirit. "Rye" is absent: a brand's rye is another product than its bourbon. */
 export const SPIRIT_WORDS = createWordSet(`
@@ -52,6 +54,7 @@ export const STANDARD_SPELLINGS: ReadonlyMap<string, string> = new Map(
     mezcal: "mescal",
     mount: "mt",
     no: "number",
+    original: "orig",
     proof: "pf prf",
     reposado: "repo",
     reserve: "res rsv rsrv rsve",

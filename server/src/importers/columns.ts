@@ -54,8 +54,9 @@ export function createSourceRow<Field extends string>(
         .map((name) =>
           (cells.get(name) ?? "")
             .replace(/[\s\p{Cc}]+/gu, " ")
-            .trim()
-            .normalize(),
+            .replace(/[™®]/g, "")
+            .normalize("NFKC")
+            .trim(),
         )
         .find((value) => value !== "" && !MISSING_VALUE_PATTERN.test(value)) ?? "",
   };

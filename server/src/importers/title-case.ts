@@ -9,8 +9,9 @@ function capitalizeWord(word: string, isFirst: boolean): string {
   if (/^\d+(st|nd|rd|th|'?s)$/.test(word)) return word;
   if (!isFirst && LOWER_CASE_WORDS.has(word)) return word;
   const [stem = "", possessive = ""] = word.split(/(?='s$)/);
-  const isInitials = !/[aeiouy]/.test(stem.normalize("NFD")) && !CONTRACTIONS.has(stem);
-  if (isInitials || /\d/.test(stem) || UPPER_CASE_WORDS.has(stem)) {
+  const isInitials = /^[^aeiouy]{1,4}$/.test(stem.normalize("NFD")) && !CONTRACTIONS.has(stem);
+  const isCode = /\d/.test(stem) && !/[a-z]{4}/.test(stem);
+  if (isInitials || isCode || UPPER_CASE_WORDS.has(stem)) {
     return stem.toUpperCase() + possessive;
   }
   return word.replace(/(?<=^|^mc|^[dlo]')\p{L}(?<!'s$)/gu, (letter) => letter.toUpperCase());

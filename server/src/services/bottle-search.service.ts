@@ -1,3 +1,4 @@
+import { getFullName } from "../catalog/product-identity";
 import { findBottleIds } from "../catalog/search/find-bottle-ids";
 import type { Context } from "../context";
 import { fetchPage } from "../database/paging";
@@ -71,7 +72,11 @@ export async function listSimilarBottles(
   context: Context,
   { name, brand = "", sizeMl }: SimilarBottlesQuery,
 ): Promise<Page<Bottle>> {
-  const text = [sizeMl ? `${sizeMl} ml` : "", brand, name].join(" ");
-  const ids = await findBottleIds(context.database, text, { limit: SIMILAR_BOTTLE_COUNT });
-  return { items: await getBottles(context, ids), nextCursor: null };
+  // The name alone is the second try: users also enter the distillery or its owner as the brand.
+  for (const text of new Set([getFullName({ name, brand }), name])) {
+    const query = text && sizeMl ? `${text} ${sizeMl} ml` : text;
+    const ids = await findBottleIds(context.database, query, { limit: SIMILAR_BOTTLE_COUNT });
+    if (ids.length > 0) return { items: await getBottles(context, ids), nextCursor: null };
+  }
+  return { items: [], nextCursor: null };
 }

@@ -20,7 +20,7 @@ function hasNoOtherNumber(terms: SearchTerm[]): RawBuilder<boolean> {
 
 /**
  * For a query with words that no name has, such as a batch code. A result needs a word of its
- * brand and most of the distinctive terms, or its whole brand and a third of them.
+ * brand and most of the distinctive terms, or a whole bundled brand and a third of them.
  */
 export function hasBrandAndMostTerms({ terms, brandKeys }: ParsedQuery): RawBuilder<boolean> {
   const textQueries = terms.filter((term) => term.kind === "distinctive").map(formatAllForms);
@@ -31,7 +31,8 @@ export function hasBrandAndMostTerms({ terms, brandKeys }: ParsedQuery): RawBuil
   return sql`(
     ${hasWords("brandWords", formatAnyOf(textQueries))}
     and ${sql.join(matches, sql` + `)} >=
-      case when brand_key = any(${brandKeys}) then ${thirdCount}::int else ${majorityCount}::int end
+      case when source = 'bundled' and brand_key = any(${brandKeys})
+        then ${thirdCount}::int else ${majorityCount}::int end
     and ${hasNoOtherNumber(terms)}
   )`;
 }

@@ -12,12 +12,14 @@ import {
 import { listJoinedWords } from "./search-columns";
 
 const MAX_TERM_COUNT = 16;
+const MIN_DISTINCTIVE_WORD_LENGTH = 3;
+const MIN_INFLECTED_WORD_LENGTH = 4;
 const RELEASE_YEAR_PATTERN = /^20\d\d$/;
 
 /**
  * - `optional`: a stop word, a filler, an initial or a release year, which a result may lack.
  * - `spirit`: a type of spirit, which a bottle's category satisfies as well as its name.
- * - `common`: a number or a word that many brands use.
+ * - `common`: a number, two letters or a word that many brands use.
  * - `distinctive`: any other word.
  */
 type TermKind = "optional" | "spirit" | "common" | "distinctive";
@@ -50,14 +52,16 @@ function classifyWord(word: string, index: number): TermKind {
   if (/^[a-z]$/.test(word) || RELEASE_YEAR_PATTERN.test(word)) return "optional";
   if (SPIRIT_WORDS.has(word)) return "spirit";
   if (word.split(" ").some((part) => COMMON_WORDS.has(part))) return "common";
-  // A number or two letters can name a brand only at the start: "1792", "JW Blue".
-  return index > 0 && (isNumber(word) || word.length <= 2) ? "common" : "distinctive";
+  // A number names a brand only at the start: "1792 Full Proof".
+  const isDistinctive = isNumber(word) ? index === 0 : word.length >= MIN_DISTINCTIVE_WORD_LENGTH;
+  return isDistinctive ? "distinctive" : "common";
 }
 
 function createTerm(word: string, index: number, words: string[]): SearchTerm {
   const standardSpelling = STANDARD_SPELLINGS.get(word) ?? word;
   const joinedWords = listJoinedWords(words.slice(Math.max(index - 1, 0), index + 2));
-  const inflections = isNumber(word) || word.length < 4 ? [] : [stemWord(word), `${word}s`];
+  const inflections =
+    isNumber(word) || word.length < MIN_INFLECTED_WORD_LENGTH ? [] : [stemWord(word), `${word}s`];
   const synonyms = SYNONYM_GROUPS.filter((group) => group.includes(standardSpelling)).flat();
   return {
     word,

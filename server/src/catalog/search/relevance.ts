@@ -16,7 +16,7 @@ const POINTS = {
   outsideName: 16,
   initial: 4,
   optionalWord: 0.5,
-  adjacentWords: 2,
+  adjacentWords: 4,
 
   requestedSize: 10.5,
   bundled: 10,
@@ -30,6 +30,8 @@ const POINTS = {
   allocatedFlagship: 4,
   flagship: 3,
   wellKnown: 0.7,
+  // Unless the query says so, it means a brand's bourbon and not its rye.
+  rye: -1,
   perNameCharacter: -0.1,
 };
 
@@ -71,7 +73,7 @@ function scoreTerm(term: SearchTerm): Score {
 function scoreWordOrder({ terms }: ParsedQuery): Score[] {
   return pairs(terms)
     .filter((pair) => pair.every((term) => term.kind !== "spirit" && !isNumber(term.word)))
-    .map(([first, second]) => hasWords("searchWords", first.word + second.word))
+    .map(([first, second]) => hasWords("searchWords", `${first.word}${second.word}:*`))
     .map((isAdjacent) => scoreFirstCase([isAdjacent, POINTS.adjacentWords]));
 }
 
@@ -106,6 +108,7 @@ function scoreProminence(): Score[] {
       [sql`is_flagship`, POINTS.flagship],
     ),
     scoreFirstCase([sql`nicknames <> '{}' or label_phrases <> '{}'`, POINTS.wellKnown]),
+    scoreFirstCase([sql`category = 'rye'`, POINTS.rye]),
     sql`length(product_key) * ${POINTS.perNameCharacter}::real`,
   ];
 }

@@ -34,7 +34,9 @@ function findCategory(text: string): BottleCategory | undefined {
 
 /** Undefined where the list says only "whiskey" or "special order", and the name does not tell. */
 export function classifyCategory(listCategory: string, name: string): BottleCategory | undefined {
-  return findCategory(listCategory) ?? findCategory(name);
+  const category = findCategory(listCategory);
+  // Lists misfile spirits, but "Rum Punch" among the cocktails is not a rum.
+  return category === "other" ? category : (findCategory(name) ?? category);
 }
 
 /** Lists also file wine under a country or a color, so an unknown category needs other evidence. */

@@ -10,13 +10,13 @@ const ANNOTATION_PATTERNS = [
   // Highly allocated, special order on hand, barrel pick, contract manufacturer.
   /^((HA|SOOH|BP|CM)\s+)+/i,
   /\((?!\s*(blanco|silver|gold|reposado|anejo|blue|black|red)\s*\))[^)]*(\)|$)/gi,
-  /\b(use (code|\d)|do not use).*$/i,
+  /\b(use ((\w+ )?code|\d)|do not use).*$/i,
   /\b(disco|dno|pet|plastic|rtd|rts|buy the barrel|barrel (only|program)|lt\.? ?wgt)\b\.?/gi,
   /(?<=.)\btravell?er\b/gi,
   // Bottles per case: "12/CS", "6/750ML".
   /\b\d+\/(cs\b|(?=[\d.]+\s*(ml|l)\b))/gi,
   // A barrel's serial number.
-  /[-#]\s*\d{5,}\b/g,
+  /[-#\s]\s*\d{5,}\b/g,
 ];
 
 const REWRITES: [RegExp, string][] = [
@@ -25,7 +25,7 @@ const REWRITES: [RegExp, string][] = [
   [/\b(\d+)\s*((prf|pf|pr|proof|p)\b\.?|°)/gi, "$1 PROOF"],
   [/\s-+|-+\s|[,()"*]\s|\s[("*]/g, " "],
   [/\s+/g, " "],
-  [/^[\s"-]+|[\s",)/&*-]+$/g, ""],
+  [/^[\s"*-]+|[\s",)/&*-]+$/g, ""],
 ];
 
 /** Why the listed item is not a single bottle, if it is not. */

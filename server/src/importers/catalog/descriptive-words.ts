@@ -1,5 +1,6 @@
 import { rollup } from "d3-array";
 import { getIdentityWords, type Product } from "../../catalog/product-identity";
+import { SPIRIT_WORDS } from "../../catalog/vocabulary";
 
 const MIN_BRAND_COUNT = 4;
 
@@ -13,7 +14,6 @@ export function findDescriptiveWords(products: Product[]): ReadonlySet<string> {
     (wordUses) => new Set(wordUses.map((use) => use.brand)).size,
     (use) => use.word,
   );
-  return new Set(
-    [...brandCounts].filter(([, count]) => count >= MIN_BRAND_COUNT).map(([word]) => word),
-  );
+  const sharedEntries = [...brandCounts].filter(([, count]) => count >= MIN_BRAND_COUNT);
+  return new Set([...SPIRIT_WORDS, ...sharedEntries.map(([word]) => word)]);
 }

@@ -5,7 +5,7 @@ import { COMMON_WORDS, createWordSet, SPIRIT_WORDS, STOP_WORDS } from "../../cat
 const MAX_BRAND_WORD_COUNT = 3;
 const MIN_ONE_WORD_BRAND_LENGTH = 4;
 const CONNECTING_WORDS = createWordSet(
-  "the and of de del di el la le los las don dona casa gran ron san santa st mr dr sir",
+  "the and of in de del di el la le los las don dona casa gran ron san santa st mr dr sir",
 );
 
 function getKey(word: string): string {

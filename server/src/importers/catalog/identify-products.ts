@@ -1,7 +1,7 @@
 import { group } from "d3-array";
 import { WHISKEY_CATEGORIES, type BottleCategory } from "../../catalog/categories";
 import type { BottleRow, ProductFacts } from "../../catalog/insert-bottles";
-import { getIdentityWords } from "../../catalog/product-identity";
+import { getFullName } from "../../catalog/product-identity";
 import { findDescriptiveWords } from "./descriptive-words";
 import { createBrandGuesser } from "./guess-brand";
 import { createBrandFinder } from "./known-brands";
@@ -11,11 +11,6 @@ import { createNameSpeller } from "./spelling";
 
 /** Below it, a whiskey is a flavored one. */
 const MIN_WHISKEY_PROOF = 80;
-
-function getFullName({ name, brand }: ListedBottle): string {
-  const hasBrand = getIdentityWords(name).join("").includes(getIdentityWords(brand).join(""));
-  return hasBrand ? name : `${brand} ${name}`;
-}
 
 /** Where the list does not tell, a product has the category of its brand's flagship. */
 function inferCategory(

@@ -25,7 +25,11 @@ export function createBrandFinder(
     const candidates = brandsBySound.get(computePhoneticKey(key)) ?? [];
     const exactMatch = candidates.find((candidate) => candidate.key === key);
     if (exactMatch || key.length < MIN_MISSPELLED_BRAND_LENGTH) return exactMatch?.brand;
-    return candidates.find((candidate) => isTypoOf(key, candidate.key))?.brand;
+    const wordCount = text.split(" ").length;
+    return candidates.find(
+      (candidate) =>
+        candidate.brand.split(" ").length === wordCount && isTypoOf(key, candidate.key),
+    )?.brand;
   }
 
   return (name) => {

@@ -1,9 +1,10 @@
-import { group, sort } from "d3-array";
+import { group, least } from "d3-array";
 import { BOTTLE_CATEGORIES, WHISKEY_CATEGORIES } from "../../catalog/categories";
 import type { BottleRow } from "../../catalog/insert-bottles";
 import { isNumber } from "../../catalog/normalize-name";
 import { getSpiritWords } from "../../catalog/product-identity";
-import { getComparedWords, removeOmissibleWords, subtractWords } from "./compare-words";
+import { createWordSet } from "../../catalog/vocabulary";
+import { compareNames, getComparedWords, listCandidates, type Comparison } from "./compare-names";
 import type { ListedBottle } from "./price-list";
 
 // A wrong match gives a bundled bottle another product's barcode, which is worse than a duplicate
@@ -13,64 +14,10 @@ const MAX_PROOF_DIFFERENCE = 6;
 /** Lists round proofs. */
 const EQUAL_PROOF_TOLERANCE = 1;
 
-interface Candidate {
-  bottle: BottleRow;
-  /** The words of its name, or of one nickname. */
-  words: string[];
-  brandWords: string[];
-  /** What a list may say about it beyond those words. */
-  factWords: string[];
-}
+const GRADE_WORDS = createWordSet("small batch single barrel cask strength select reserve vintage");
+const VARIANT_MARKERS = createWordSet("cask finish finished edition");
 
-interface Comparison {
-  bottle: BottleRow;
-  /** Words that only one name has, and that could mean another product. */
-  unexplainedWords: string[];
-  differentWordCount: number;
-  sharesMoreThanBrand: boolean;
-}
-
-function listCandidates(bottle: BottleRow): Candidate[] {
-  const brandWords = getComparedWords(bottle.brand);
-  const facts = [bottle.name, bottle.category, ...bottle.labelPhrases];
-  const factWords = facts.flatMap(getComparedWords);
-  return [bottle.name, ...bottle.nicknames].map((name) => ({
-    bottle,
-    words: getComparedWords(name),
-    brandWords,
-    factWords,
-  }));
-}
-
-function compareNames(
-  listed: ListedBottle,
-  listedWords: string[],
-  candidate: Candidate,
-): Comparison {
-  const { bottle, brandWords, factWords } = candidate;
-  const words = listedWords.join("") === candidate.words.join("") ? listedWords : candidate.words;
-  const extraWords = subtractWords(listedWords, words);
-  const missingWords = subtractWords(words, listedWords);
-  const variantWords = removeOmissibleWords(subtractWords(listedWords, brandWords));
-  // A brand alone means its flagship. A longer name may leave out the age and the category.
-  const isImplied = (word: string): boolean =>
-    !brandWords.includes(word) &&
-    (variantWords.length === 0 ? bottle.isFlagship : isNumber(word) || word === listed.category);
-  const isFact = (word: string): boolean =>
-    factWords.includes(word) || Number(word) === bottle.proof;
-  return {
-    bottle,
-    unexplainedWords: [
-      ...removeOmissibleWords(extraWords).filter((word) => !isFact(word)),
-      ...removeOmissibleWords(missingWords).filter((word) => !isImplied(word)),
-    ],
-    differentWordCount: extraWords.length + missingWords.length,
-    sharesMoreThanBrand:
-      listed.brand === bottle.brand && variantWords.some((word) => words.includes(word)),
-  };
-}
-
-function isSameSpirit(listed: ListedBottle, bottle: BottleRow): boolean {
+function hasCompatibleType(listed: ListedBottle, bottle: BottleRow): boolean {
   const listedWords = getSpiritWords(listed.name);
   const bottleWords = getSpiritWords(bottle.name);
   const knownWords = [...bottleWords, bottle.category];
@@ -88,14 +35,32 @@ function isMatch(
   comparison: Comparison,
   descriptiveWords: ReadonlySet<string>,
 ): boolean {
-  const { bottle, unexplainedWords, differentWordCount, sharesMoreThanBrand } = comparison;
-  if (unexplainedWords.length > 1 || !isSameSpirit(listed, bottle)) return false;
+  const { bottle, differentWords, extraWords, missingWords, sharedWords } = comparison;
+  const unexplainedWords = [...extraWords, ...missingWords];
   const proofDifference = listed.proof && bottle.proof && Math.abs(listed.proof - bottle.proof);
-  const [word] = unexplainedWords;
-  if (!word) return differentWordCount === 0 || (proofDifference ?? 0) <= MAX_PROOF_DIFFERENCE;
-  // An equal proof makes up for one word that names no variant: "12 Year Centenario".
+  if (unexplainedWords.length === 0) {
+    return differentWords.length === 0 || (proofDifference ?? 0) <= MAX_PROOF_DIFFERENCE;
+  }
+  if (listed.brand !== bottle.brand || sharedWords.length === 0) return false;
   const hasEqualProof = proofDifference !== null && proofDifference <= EQUAL_PROOF_TOLERANCE;
-  return hasEqualProof && sharesMoreThanBrand && !isNumber(word) && !descriptiveWords.has(word);
+  // A shortened name: "Baker's 7 Year" for "Baker's 7 Year Single Barrel".
+  if (extraWords.length === 0 && missingWords.every((word) => GRADE_WORDS.has(word))) {
+    return hasEqualProof || (proofDifference === null && sharedWords.some(isNumber));
+  }
+  // One more word that names no variant: "12 Year Centenario", but not "12 Year Jamaican Cask".
+  const namesVariant =
+    unexplainedWords.some((word) => isNumber(word) || descriptiveWords.has(word)) ||
+    differentWords.some((word) => VARIANT_MARKERS.has(word));
+  return hasEqualProof && unexplainedWords.length === 1 && !namesVariant;
+}
+
+function compareMatches(first: Comparison, second: Comparison): number {
+  const countUnexplained = (match: Comparison): number =>
+    match.extraWords.length + match.missingWords.length;
+  return (
+    countUnexplained(first) - countUnexplained(second) ||
+    first.differentWords.length - second.differentWords.length
+  );
 }
 
 /** Returns a function that finds the one bundled product that a listed name means, if any. */
@@ -114,19 +79,11 @@ export function createBundledMatcher(
     ]);
     const matches = [...relatedCandidates]
       .map((candidate) => compareNames(listed, listedWords, candidate))
-      .filter((comparison) => isMatch(listed, comparison, descriptiveWords));
-    const [best, ...others] = sort(
-      matches,
-      (match) => match.unexplainedWords.length,
-      (match) => match.differentWordCount,
-      (match) => !match.bottle.isFlagship,
-    );
-    const isTied = others.some(
-      (match) =>
-        match.bottle !== best?.bottle &&
-        match.differentWordCount === best?.differentWordCount &&
-        match.unexplainedWords.length === best.unexplainedWords.length,
-    );
-    return isTied && !best?.bottle.isFlagship ? undefined : best?.bottle;
+      .filter((comparison) => isMatch(listed, comparison, descriptiveWords))
+      .filter(({ bottle }) => hasCompatibleType(listed, bottle));
+    const best = least(matches, compareMatches);
+    const bestMatches = matches.filter((match) => best && compareMatches(match, best) === 0);
+    const bottles = [...new Set(bestMatches.map((match) => match.bottle))];
+    return bottles.length === 1 ? bottles[0] : bottles.find((bottle) => bottle.isFlagship);
   };
 }

@@ -8,6 +8,7 @@ import { classifyCategory, isSpirit } from "./classify-category";
 import { cleanName, findPackagingReason } from "./clean-name";
 
 const REPLACEMENT_CHARACTER = "\uFFFD";
+const TOTAL_ROW_PATTERN = /^(grand |sub)?totals?:?$/i;
 const MAX_PROOF = 200;
 const MAX_DESCRIPTION_LENGTH = 200;
 
@@ -66,7 +67,8 @@ function convertRow(row: PriceListRow): ListedBottle | Omission {
   if (description.includes(REPLACEMENT_CHARACTER))
     return { location, reason: "with a damaged character in the name" };
   const name = cleanName(description);
-  if (getIdentityWords(name).length === 0) return { location, reason: "without a name" };
+  if (getIdentityWords(name).length === 0 || TOTAL_ROW_PATTERN.test(name))
+    return { location, reason: "without a name" };
   const proof = parseProof(row);
   if (!isSpirit(listCategory, name, proof !== null)) {
     return { location, reason: "not a spirit (wine, beer, mixer or supplies)" };
