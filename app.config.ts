@@ -4,16 +4,14 @@ import { version } from "./package.json";
 
 const BRAND_COLOR = "#1B2F4B";
 
-const {
-  API_URL,
-  APP_ID = "app.bluetick.mobile",
-  EAS_BUILD_PROFILE,
-  EAS_PROJECT_ID,
-  GOOGLE_MAPS_ANDROID_API_KEY,
-  GOOGLE_MAPS_IOS_API_KEY,
-  GOOGLE_SERVICES_JSON,
-  GOOGLE_SERVICES_PLIST,
-} = process.env;
+const API_URL = process.env.API_URL;
+const APP_ID = process.env.APP_ID ?? "app.bluetick.mobile";
+const EAS_BUILD_PROFILE = process.env.EAS_BUILD_PROFILE;
+const EAS_PROJECT_ID = process.env.EAS_PROJECT_ID;
+const GOOGLE_MAPS_ANDROID_API_KEY = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+const GOOGLE_MAPS_IOS_API_KEY = process.env.GOOGLE_MAPS_IOS_API_KEY;
+const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
+const GOOGLE_SERVICES_PLIST = process.env.GOOGLE_SERVICES_PLIST;
 
 const isReleaseBuild = EAS_BUILD_PROFILE === "preview" || EAS_BUILD_PROFILE === "production";
 if (isReleaseBuild && !API_URL?.startsWith("https://")) {

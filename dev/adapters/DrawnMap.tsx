@@ -14,6 +14,8 @@ import { useMapViewport, type ViewPoint } from "./use-map-viewport";
 const DEFAULT_REGION = { ...DEFAULT_POSITION, latSpanDegrees: 0.1, lngSpanDegrees: 0.1 };
 const ZOOM_FACTOR = 1.5;
 const MARKER_BOX_SIZE = 200;
+/** Of the height, from the centre. Keeps the river in the margin above the pins. */
+const RIVER_OFFSET_FRACTION = 0.35;
 
 interface MarkerProps {
   point: ViewPoint;
@@ -34,6 +36,7 @@ export function DrawnMap(props: MapViewProps): ReactElement {
     moveHome,
   );
   const center = getViewPoint(region);
+  const riverBankY = center.top - RIVER_OFFSET_FRACTION * height * zoom;
 
   return (
     <View
@@ -46,7 +49,7 @@ export function DrawnMap(props: MapViewProps): ReactElement {
         style={StyleSheet.absoluteFill}
         {...(isInteractive || props.onHomePositionChange ? gestureHandlers : {})}
       >
-        <MapBackground centerX={center.left} centerY={center.top} zoom={zoom} />
+        <MapBackground centerX={center.left} riverBankY={riverBankY} zoom={zoom} />
         {userPosition && (
           <Marker point={getViewPoint(userPosition)}>
             <UserDot />

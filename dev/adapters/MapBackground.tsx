@@ -2,6 +2,7 @@ import { useId, type ReactElement } from "react";
 import Svg, { Defs, Path, Pattern, Rect } from "react-native-svg";
 
 const TILE_SIZE = 720;
+const RIVER_BANK_TILE_Y = 312;
 const LAND_COLOR = "#ECE6D8";
 const PARK_COLOR = "#D2E2C0";
 const WATER_COLOR = "#B9D2E6";
@@ -29,14 +30,14 @@ const PARKS = [
 ];
 
 interface MapBackgroundProps {
-  /** Where the centre of the drawing lies in the view, in points. */
   centerX: number;
-  centerY: number;
+  /** Where the river's southernmost point lies in the view. */
+  riverBankY: number;
   zoom: number;
 }
 
 /** An invented river town. It depicts no real streets. */
-export function MapBackground({ centerX, centerY, zoom }: MapBackgroundProps): ReactElement {
+export function MapBackground({ centerX, riverBankY, zoom }: MapBackgroundProps): ReactElement {
   const patternId = useId();
   const size = TILE_SIZE * zoom;
 
@@ -50,7 +51,7 @@ export function MapBackground({ centerX, centerY, zoom }: MapBackgroundProps): R
           viewBox={`0 0 ${TILE_SIZE} ${TILE_SIZE}`}
           width={size}
           x={centerX - size / 2}
-          y={centerY - size / 2}
+          y={riverBankY - RIVER_BANK_TILE_Y * zoom}
         >
           <Path d={STREET_PATH} fill="none" stroke={STREET_COLOR} strokeWidth={2} />
           {PARKS.map((park) => (

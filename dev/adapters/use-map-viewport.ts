@@ -13,6 +13,7 @@ export interface ViewPoint {
 }
 
 interface MapViewport {
+  height: number;
   zoom: number;
   zoomBy: (factor: number) => void;
   getViewPoint: (position: Coordinates) => ViewPoint;
@@ -38,6 +39,7 @@ export function useMapViewport(
   const centerY = height / 2 + panY;
 
   return {
+    height,
     zoom,
     zoomBy: (factor) =>
       setMovedCamera({ regionKey, panX: panX * factor, panY: panY * factor, zoom: zoom * factor }),

@@ -74,7 +74,7 @@ export function DeveloperPanel({ apiUrl, demo, secureStore }: DeveloperPanelProp
           onChange={(email) => switchUser(email).catch(setError)}
           options={users.map(({ email, handle, role }) => ({
             value: email,
-            label: `${handle} (${role})`,
+            label: role === "hunter" ? handle : `${handle} (${role})`,
           }))}
           value={users.find(({ handle }) => handle === user?.handle)?.email}
         />

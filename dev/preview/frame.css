@@ -7,6 +7,12 @@ html {
   overflow: hidden;
 }
 
+/* Otherwise a drag to the right navigates back in Chromium. */
+html,
+body {
+  overscroll-behavior: none;
+}
+
 /* The body is the phone's screen. Paint containment keeps fixed-position modals inside it. */
 @media (min-width: 820px) {
   html {

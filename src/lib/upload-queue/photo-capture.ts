@@ -15,14 +15,16 @@ async function enqueuePhoto(
   capture: Capture,
   sourceUri: string,
 ): Promise<void> {
-  await store.update({ pendingCapture: { ...capture, sourceUri } });
   const fileName = getFileName(capture.id);
   if (!photoFiles.exists(fileName))
     await photoFiles.save(sourceUri, fileName, MAX_SIDE_PIXELS[capture.mode]);
 
   // One write, so that a photo is never both pending and queued.
-  const photos = [...store.getState().photos, createQueuedPhoto(capture)];
-  await store.update({ photos, pendingCapture: null });
+  const otherPhotos = store.getState().photos.filter(({ id }) => id !== capture.id);
+  await store.update({
+    photos: [...otherPhotos, createQueuedPhoto(capture)],
+    pendingCapture: null,
+  });
 }
 
 /** Opens the camera and queues its photo. Resolves to the photo's id, or null if it is cancelled. */
@@ -33,21 +35,19 @@ export async function capturePhoto(
 ): Promise<string | null> {
   const capture = { ...request, id: randomUUID(), takenAt: new Date().toISOString() };
 
-  // The camera does not wait for a new fix, but one that arrives in time replaces the given one.
-  let { position } = request;
-  void adapters.location.getPosition().then((newPosition) => (position = newPosition ?? position));
+  // The given position can be from the previous store, so a new fix is taken meanwhile.
+  const newPosition = adapters.location.getPosition();
 
   try {
     // Android can kill the app while the camera is open.
     await store.update({ pendingCapture: { ...capture, sourceUri: null } });
     const photo = await adapters.camera.takePhoto();
     if (!photo) return null;
-    await enqueuePhoto(
-      store,
-      adapters,
-      { ...capture, position, takenAt: new Date().toISOString() },
-      photo.uri,
-    );
+
+    const takenAt = new Date().toISOString();
+    await store.update({ pendingCapture: { ...capture, takenAt, sourceUri: photo.uri } });
+    const position = (await newPosition) ?? request.position;
+    await enqueuePhoto(store, adapters, { ...capture, takenAt, position }, photo.uri);
     return capture.id;
   } finally {
     await store.update({ pendingCapture: null });
@@ -63,6 +63,7 @@ export async function recoverPhoto(store: QueueStore, adapters: Adapters): Promi
   try {
     const uri = sourceUri ?? (await adapters.camera.getPendingPhoto())?.uri;
     if (uri === undefined) return null;
+    await store.update({ pendingCapture: { ...capture, sourceUri: uri } });
     await enqueuePhoto(store, adapters, capture, uri);
     return capture.id;
   } finally {

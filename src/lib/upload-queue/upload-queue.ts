@@ -105,7 +105,11 @@ function createUploadQueue(userId: string, adapters: Adapters): UploadQueue {
     skipDelays: runner.skipDelays,
     waitUntilIdle: runner.waitUntilIdle,
     capture: (request) => runCapture(() => capturePhoto(store, adapters, request)),
-    recoverCapture: () => runCapture(() => recoverPhoto(store, adapters)),
+    recoverCapture: () => {
+      // If Android destroyed the activity but kept the process, `capture` may never settle.
+      isCapturing = false;
+      return runCapture(() => recoverPhoto(store, adapters));
+    },
     saveDraft: (photoId, draft) => store.updatePhoto(photoId, { draft, rejection: null }),
     submit,
     retry: (photoId) =>

@@ -81,6 +81,15 @@ describe("when Android kills the app while the camera is open", () => {
     ]);
   });
 
+  test("queues the photo if the process outlived its activity", async () => {
+    const phone = await createPhoneWithOpenCamera();
+    phone.device.update({ pendingPhotoUri: "file:///cache/2.jpg" });
+
+    await phone.queue.recoverCapture();
+
+    expect(phone.getItems()).toMatchObject([{ mode: "single" }]);
+  });
+
   test("queues nothing if no photo was taken", async () => {
     const phone = await createPhoneWithOpenCamera();
 
