@@ -13,6 +13,8 @@ interface BottomSheetProps {
   title: string;
   onDismiss: () => void;
   children: ReactNode;
+  /** Pinned under the scrolling `children`. */
+  footer?: ReactNode;
 }
 
 export function BottomSheet({
@@ -20,9 +22,11 @@ export function BottomSheet({
   title,
   onDismiss,
   children,
+  footer,
 }: BottomSheetProps): ReactNode {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const bottomEdgeStyle = { paddingBottom: spacing.lg + insets.bottom };
   return (
     <Overlay
       isVisible={isVisible}
@@ -50,10 +54,15 @@ export function BottomSheet({
         </View>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: spacing.lg + insets.bottom }]}
+          contentContainerStyle={[styles.content, !footer && bottomEdgeStyle]}
         >
           {children}
         </ScrollView>
+        {footer ? (
+          <View style={[styles.footer, { borderColor: colors.outlineVariant }, bottomEdgeStyle]}>
+            {footer}
+          </View>
+        ) : null}
       </Animated.View>
     </Overlay>
   );
@@ -74,5 +83,11 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   title: { flex: 1 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, borderTopWidth: 1 },
 });

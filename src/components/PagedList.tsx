@@ -6,9 +6,9 @@ import { ActivityIndicator } from "react-native-paper";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useRefreshControl } from "@/hooks/use-refresh-control";
 import { spacing } from "@/theme/tokens";
-import { Notice } from "./Notice";
 import { OfflineBanner } from "./OfflineBanner";
 import { QueryView } from "./QueryView";
+import { RetryNotice } from "./RetryNotice";
 import { SkeletonList } from "./SkeletonList";
 
 interface PagedListProps<Row> {
@@ -54,11 +54,7 @@ export function PagedList<Row>({
   function renderRetryNotice(message: string, onPress: () => void): ReactElement {
     return (
       <View style={styles.block}>
-        <Notice
-          icon="alert-circle-outline"
-          message={message}
-          action={{ label: "Retry", onPress }}
-        />
+        <RetryNotice message={message} onRetry={onPress} />
       </View>
     );
   }

@@ -8,8 +8,6 @@ export type LeaderboardScope = LeaderboardParameters["scope"];
 
 const HOURS_PER_DAY = 24;
 const MIN_COUNTDOWN_DAY_COUNT = 2;
-const MAX_ONE_LINE_HANDLE_LENGTH = 11;
-const ZERO_WIDTH_SPACE = "\u200B";
 
 /** Indexed by the last digit. Hermes has no Intl.PluralRules. */
 const ORDINAL_SUFFIXES = ["th", "st", "nd", "rd"];
@@ -54,10 +52,4 @@ export function describeEntry({ rank, handle, points, isCurrentUser }: Leaderboa
   return [formatOrdinal(rank), isCurrentUser ? "You" : handle, formatCount(points, "point")].join(
     ", ",
   );
-}
-
-/** Lets a long handle wrap after an underscore or before a capital instead of inside a word. */
-export function addLineBreakHints(handle: string): string {
-  if (handle.length <= MAX_ONE_LINE_HANDLE_LENGTH) return handle;
-  return handle.replace(/_|[a-z](?=[A-Z])/g, `$&${ZERO_WIDTH_SPACE}`);
 }

@@ -1,4 +1,5 @@
-import { act, screen, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
 import type { Sighting, Store } from "@/lib/api/generated";
 import { createBottle, createPage, createSighting, createStore } from "../support/factories";
 import { fakeApi } from "../support/fake-api";
@@ -85,6 +86,17 @@ describe("the lists", () => {
       "new_arrival",
       undefined,
     ]);
+  });
+
+  test("they stay under a notice when a refresh fails", async () => {
+    await renderSearch({ good_price: [GOOD_PRICE] });
+    await findSection("Good prices");
+    fakeApi.reject("GET /sightings", 400, { code: "invalid_input", message: "Try again." });
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
+
+    expect(await screen.findByText("Couldn't refresh these finds.")).toBeOnTheScreen();
+    expect(screen.getByText("Buffalo Trace")).toBeOnTheScreen();
   });
 
   test("they stay under a banner while offline", async () => {

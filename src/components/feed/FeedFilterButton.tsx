@@ -2,10 +2,11 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Badge } from "react-native-paper";
 import { BottomSheet } from "@/components/BottomSheet";
+import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { countActiveFilters, type FeedFilter } from "@/lib/feed";
-import { brand, fontFamily } from "@/theme/tokens";
-import { FeedFilterForm } from "./FeedFilterForm";
+import { brand, fontFamily, spacing } from "@/theme/tokens";
+import { FeedFilterFields } from "./FeedFilterFields";
 
 interface FeedFilterButtonProps {
   filter: FeedFilter;
@@ -13,13 +14,21 @@ interface FeedFilterButtonProps {
 }
 
 export function FeedFilterButton({ filter, onChange }: FeedFilterButtonProps): ReactNode {
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  // The sheet is open while there is a draft.
+  const [draft, setDraft] = useState<FeedFilter | null>(null);
   const filterCount = countActiveFilters(filter);
 
-  function applyFilter(nextFilter: FeedFilter): void {
-    setIsSheetVisible(false);
-    onChange(nextFilter);
+  function applyDraft(): void {
+    if (draft) onChange(draft);
+    setDraft(null);
   }
+
+  const actions = (
+    <View style={styles.actions}>
+      <Button label="Reset" variant="outlined" style={styles.action} onPress={() => setDraft({})} />
+      <Button label="Show finds" style={styles.action} onPress={applyDraft} />
+    </View>
+  );
 
   return (
     <View>
@@ -27,7 +36,7 @@ export function FeedFilterButton({ filter, onChange }: FeedFilterButtonProps): R
         icon="tune-variant"
         accessibilityLabel={filterCount > 0 ? `Filters, ${filterCount} on` : "Filters"}
         tone={filterCount > 0 ? "info" : undefined}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={() => setDraft(filter)}
       />
       {filterCount > 0 && (
         <Badge aria-hidden size={18} style={styles.count}>
@@ -35,17 +44,20 @@ export function FeedFilterButton({ filter, onChange }: FeedFilterButtonProps): R
         </Badge>
       )}
       <BottomSheet
-        isVisible={isSheetVisible}
+        isVisible={draft !== null}
+        footer={actions}
         title="Filters"
-        onDismiss={() => setIsSheetVisible(false)}
+        onDismiss={() => setDraft(null)}
       >
-        <FeedFilterForm initialFilter={filter} onApply={applyFilter} />
+        <FeedFilterFields filter={draft ?? filter} onChange={setDraft} />
       </BottomSheet>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  actions: { flexDirection: "row", gap: spacing.md },
+  action: { flex: 1 },
   count: {
     position: "absolute",
     top: -2,

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { ErrorNotice } from "@/components/ErrorNotice";
 import { GroupLabel } from "@/components/GroupLabel";
 import { OfflineBanner } from "@/components/OfflineBanner";
+import { RetryNotice } from "@/components/RetryNotice";
 import { SightingsMap } from "@/components/sighting/SightingsMap";
 import { useFormatDistance } from "@/hooks/use-format-distance";
 import type { SightingsQuery } from "@/hooks/use-sightings";
@@ -37,7 +37,14 @@ export function FeedMap({ query, feedType }: FeedMapProps): ReactNode {
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.container}>
       <View style={styles.content}>
         <OfflineBanner updatedAtMs={query.dataUpdatedAt} />
-        <ErrorNotice message={query.error?.message} />
+        {query.isError && (
+          <RetryNotice
+            message="Couldn't update the map."
+            onRetry={() =>
+              void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch())
+            }
+          />
+        )}
         <Card isPadded={false} style={styles.mapCard}>
           <SightingsMap
             accessibilityLabel="Map of finds"

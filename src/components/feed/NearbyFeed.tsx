@@ -2,7 +2,9 @@ import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { QueryView } from "@/components/QueryView";
+import { RetryNotice } from "@/components/RetryNotice";
 import { useFeedHighlights, type FeedHighlights } from "@/hooks/use-feed";
+import { useIsOnline } from "@/hooks/use-is-online";
 import { useRefreshControl } from "@/hooks/use-refresh-control";
 import type { BottleCategory } from "@/lib/api/generated";
 import { spacing } from "@/theme/tokens";
@@ -12,6 +14,7 @@ import { FirstReportInvitation } from "./FirstReportInvitation";
 
 export function NearbyFeed({ category }: { category: BottleCategory | undefined }): ReactNode {
   const query = useFeedHighlights(category);
+  const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(query.refetch);
 
   function renderSections({
@@ -44,6 +47,9 @@ export function NearbyFeed({ category }: { category: BottleCategory | undefined 
       contentContainerStyle={styles.content}
     >
       {query.data && <OfflineBanner updatedAtMs={query.dataUpdatedAt} />}
+      {isOnline && query.isRefetchError && (
+        <RetryNotice message="Couldn't refresh these finds." onRetry={() => void query.refetch()} />
+      )}
       <QueryView query={query} skeleton={<FeedSkeleton />}>
         {renderSections}
       </QueryView>

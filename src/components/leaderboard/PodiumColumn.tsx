@@ -6,7 +6,8 @@ import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import type { LeaderboardEntry } from "@/lib/api/generated";
 import { formatCount } from "@/lib/format";
-import { addLineBreakHints, describeEntry, formatOrdinal } from "@/lib/leaderboard";
+import { describeEntry, formatOrdinal } from "@/lib/leaderboard";
+import { addLineBreakHints } from "@/lib/line-breaks";
 import { brand, MOTION_DURATION_MS, radius, spacing } from "@/theme/tokens";
 
 const AVATAR_SIZE = 54;

@@ -10,9 +10,9 @@ import { radius, spacing } from "@/theme/tokens";
 export function MergeCounts({ summary }: { summary: MergeSummary }): ReactNode {
   const { colors } = useAppTheme();
   const counts = [
-    { label: "Sightings", noun: "sighting", count: summary.sightingCount },
-    { label: "Hunt lists", noun: "hunt list", count: summary.huntItemCount },
-    { label: "Barcodes", noun: "barcode", count: summary.barcodeCount },
+    { noun: "sighting", count: summary.sightingCount },
+    { noun: "hunt list", count: summary.huntItemCount },
+    { noun: "barcode", count: summary.barcodeCount },
   ];
 
   return (
@@ -21,16 +21,16 @@ export function MergeCounts({ summary }: { summary: MergeSummary }): ReactNode {
         What will move
       </Text>
       <View style={styles.tiles}>
-        {counts.map(({ label, noun, count }) => (
+        {counts.map(({ noun, count }) => (
           <View
-            key={label}
+            key={noun}
             accessible
             role="group"
             aria-label={formatCount(count, noun)}
             style={[styles.tile, { backgroundColor: colors.surfaceVariant }]}
           >
             <Text variant="priceLarge">{count.toLocaleString("en-US")}</Text>
-            <Text variant="bodySmall">{label}</Text>
+            <Text variant="bodySmall">{count === 1 ? noun : `${noun}s`}</Text>
           </View>
         ))}
       </View>
@@ -44,5 +44,11 @@ export function MergeCounts({ summary }: { summary: MergeSummary }): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  tile: { flexGrow: 1, alignItems: "center", padding: spacing.sm, borderRadius: radius.field },
+  tile: {
+    flexGrow: 1,
+    minWidth: "30%",
+    alignItems: "center",
+    padding: spacing.sm,
+    borderRadius: radius.field,
+  },
 });

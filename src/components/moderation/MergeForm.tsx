@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { ErrorNotice } from "@/components/ErrorNotice";
 import { GroupLabel } from "@/components/GroupLabel";
+import { Text } from "@/components/Text";
 import type { Bottle } from "@/lib/api/generated";
 import { spacing } from "@/theme/tokens";
 import { MergePreview } from "./MergePreview";
@@ -19,7 +20,13 @@ export function MergeForm({ initialSource }: { initialSource?: Bottle }): ReactN
   }
 
   function renderNextStep(): ReactNode {
-    if (!source) return null;
+    if (!source) {
+      return (
+        <Text variant="bodySmall" align="center">
+          You can check what will move before anything changes.
+        </Text>
+      );
+    }
     if (!target) return <MergeSuggestions source={source} onSelect={setTarget} />;
     if (source.id === target.id) return <ErrorNotice message="Pick two different bottles." />;
     return <MergePreview request={{ sourceId: source.id, targetId: target.id }} />;
@@ -61,5 +68,6 @@ export function MergeForm({ initialSource }: { initialSource?: Bottle }): ReactN
 
 const styles = StyleSheet.create({
   targetHeader: { flexDirection: "row", alignItems: "flex-end", justifyContent: "space-between" },
-  swap: { marginVertical: -spacing.md },
+  // Negative margins centre the 44-point target on the label without adding height.
+  swap: { marginTop: -9, marginBottom: -17 },
 });

@@ -7,6 +7,7 @@ import { useSuspendUser } from "@/hooks/use-moderation";
 import { useNow } from "@/hooks/use-now";
 import type { FlaggedSighting, Hunter } from "@/lib/api/generated";
 import { formatRelativeTime } from "@/lib/format";
+import { addLineBreakHints } from "@/lib/line-breaks";
 import { MIN_TOUCH_TARGET, spacing } from "@/theme/tokens";
 import { DecisionButton } from "./DecisionButton";
 
@@ -35,7 +36,7 @@ export function ReporterRow({ flag }: { flag: FlaggedSighting }): ReactNode {
     <View style={styles.row}>
       <HunterAvatar userId={id} handle={handle} size={36} />
       <View style={styles.text}>
-        <Text variant="titleSmall">{id ? `@${handle}` : handle}</Text>
+        <Text variant="titleSmall">{id ? `@${addLineBreakHints(handle)}` : handle}</Text>
         <Text variant="bodySmall">Reported {formatRelativeTime(flag.sighting.takenAt, now)}</Text>
       </View>
       {flag.isReporterSuspended && <Pill tone="stale" icon="cancel" label="Suspended" />}

@@ -10,6 +10,7 @@ import { PagedList } from "@/components/PagedList";
 import { SkeletonList } from "@/components/SkeletonList";
 import { useReinstateUser, useSuspendedUsers } from "@/hooks/use-moderation";
 import type { Hunter } from "@/lib/api/generated";
+import { addLineBreakHints } from "@/lib/line-breaks";
 import { getPageItems } from "@/lib/paging";
 import { spacing } from "@/theme/tokens";
 
@@ -19,7 +20,7 @@ function SuspensionRow({ hunter }: { hunter: Hunter }): ReactNode {
     <View style={styles.row}>
       <Card isPadded={false}>
         <ListRow
-          title={`@${hunter.handle}`}
+          title={`@${addLineBreakHints(hunter.handle)}`}
           leading={<Avatar handle={hunter.handle} />}
           trailing={
             <Button

@@ -1,6 +1,5 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "@/components/Button";
 import { ChipRow } from "@/components/ChipRow";
 import type { SingleChoiceProps } from "@/components/single-choice";
 import { Text } from "@/components/Text";
@@ -37,14 +36,13 @@ function getRadiusOptions(user: User): FieldOptions<"radiusMi"> {
     }));
 }
 
-interface FeedFilterFormProps {
-  initialFilter: FeedFilter;
-  onApply: (filter: FeedFilter) => void;
+interface FeedFilterFieldsProps {
+  filter: FeedFilter;
+  onChange: (filter: FeedFilter) => void;
 }
 
-export function FeedFilterForm({ initialFilter, onApply }: FeedFilterFormProps): ReactNode {
+export function FeedFilterFields({ filter, onChange }: FeedFilterFieldsProps): ReactNode {
   const user = useMe();
-  const [draft, setDraft] = useState(initialFilter);
 
   function renderField<Name extends keyof FeedFilter>(
     name: Name,
@@ -60,8 +58,8 @@ export function FeedFilterForm({ initialFilter, onApply }: FeedFilterFormProps):
           accessibilityLabel={label}
           layout="wrap"
           options={options}
-          value={draft[name]}
-          onChange={(value) => setDraft({ ...draft, [name]: value })}
+          value={filter[name]}
+          onChange={(value) => onChange({ ...filter, [name]: value })}
         />
       </View>
     );
@@ -74,21 +72,10 @@ export function FeedFilterForm({ initialFilter, onApply }: FeedFilterFormProps):
       {renderField("maxPriceCents", "Maximum price", [ANY_OPTION, ...PRICE_OPTIONS])}
       {renderField("radiusMi", "Distance", getRadiusOptions(user))}
       {renderField("sort", "Sort by", SORT_OPTIONS)}
-      <View style={styles.actions}>
-        <Button
-          label="Reset"
-          variant="outlined"
-          style={styles.action}
-          onPress={() => setDraft({})}
-        />
-        <Button label="Show finds" style={styles.action} onPress={() => onApply(draft)} />
-      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: 2 },
-  actions: { flexDirection: "row", gap: spacing.md, paddingTop: spacing.xs },
-  action: { flex: 1 },
 });
