@@ -31,7 +31,7 @@ function Marker({ point, zIndex, children }: MarkerProps): ReactElement {
 export function DrawnMap(props: MapViewProps): ReactElement {
   const { pins = [], selectedPinId, onPinPress, userPosition, homePosition, isInteractive } = props;
   const { region, moveHome } = useMapRegion(props, DEFAULT_REGION);
-  const { zoom, zoomBy, getViewPoint, onLayout, gestureHandlers } = useMapViewport(
+  const { height, zoom, zoomBy, getViewPoint, onLayout, gestureHandlers } = useMapViewport(
     region,
     moveHome,
   );
