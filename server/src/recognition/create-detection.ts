@@ -1,16 +1,24 @@
-import { clampBox, getBoundingBox, padBox, type TextRegion } from "./geometry";
-import type { Detection } from "./label-recognizer";
-import { listProductLines } from "./matching/find-labels";
+import { clampBox, getBoundingBox, padBox, type ImageSize, type TextRegion } from "./geometry";
+import type { CatalogBottle, Detection } from "./label-recognizer";
+import type { LabelEvidence } from "./matching/collect-evidence";
+import type { MatchedLine } from "./matching/find-words";
 import type { LabelMatch } from "./matching/match-label";
+import { parseProof } from "./matching/parse-attributes";
+import type { Product } from "./matching/product";
+import { formatLabelText } from "./matching/label-text";
 
 const BOX_PADDING_RATIO = 0.15;
 
-export interface ImageSize {
-  width: number;
-  height: number;
+/** One bottle or tag in the photo. */
+export interface Facing {
+  /** The lines that the detection's box frames. */
+  lines: MatchedLine[];
+  /** Null for a legible label that is not in the catalog. */
+  match: LabelMatch | null;
+  priceCents: number | null;
 }
 
-export function frameRegions(regions: TextRegion[], image: ImageSize): Detection["box"] {
+function frameRegions(regions: TextRegion[], image: ImageSize): Detection["box"] {
   const textBox = getBoundingBox(regions);
   const [width, height] = [textBox.right - textBox.left, textBox.bottom - textBox.top];
   const padding = BOX_PADDING_RATIO * width;
@@ -25,23 +33,26 @@ export function frameRegions(regions: TextRegion[], image: ImageSize): Detection
   ];
 }
 
-export function createDetection(
-  match: LabelMatch,
-  priceCents: number | null,
-  image: ImageSize,
-): Detection {
-  const productLines = listProductLines(match);
-  const { sizeMl, proof } = match.evidence;
+function chooseSize({ bottles, defaultBottle }: Product, evidence: LabelEvidence): CatalogBottle {
+  return (
+    bottles.find(({ upcs }) => upcs.some((upc) => evidence.words.has(upc))) ??
+    bottles.find(({ sizeMl }) => sizeMl !== null && sizeMl === evidence.sizeMl) ??
+    defaultBottle
+  );
+}
+
+export function listCandidateIds(match: LabelMatch | null): string[] {
+  return match?.candidates.map((product) => chooseSize(product, match.evidence).id) ?? [];
+}
+
+export function createDetection({ lines, match, priceCents }: Facing, image: ImageSize): Detection {
   return {
-    label: productLines.map((line) => line.text).join(" "),
-    brand: match.product.defaultBottle.brand,
-    proof,
+    label: formatLabelText(lines),
+    brand: match?.product.defaultBottle.brand ?? null,
+    proof: match ? match.evidence.proof : parseProof(lines.map((line) => line.text).join("\n")),
     priceCents,
-    box: frameRegions(productLines, image),
-    confidence: match.confidence,
-    candidateIds: match.candidates.map(
-      ({ bottles, defaultBottle }) =>
-        (bottles.find((bottle) => sizeMl !== null && bottle.sizeMl === sizeMl) ?? defaultBottle).id,
-    ),
+    box: frameRegions(lines, image),
+    confidence: match?.confidence ?? 0,
+    candidateIds: listCandidateIds(match),
   };
 }

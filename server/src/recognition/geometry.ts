@@ -3,6 +3,11 @@ export interface Point {
   y: number;
 }
 
+export interface ImageSize {
+  width: number;
+  height: number;
+}
+
 /** An axis-aligned rectangle, in pixels. */
 export interface Box {
   left: number;
@@ -37,7 +42,7 @@ export function containsPoint(region: TextRegion, point: Point): boolean {
   return Math.abs(x) <= region.length / 2 && Math.abs(y) <= region.height / 2;
 }
 
-export function getRegionBox({ x, y, angle, length, height }: TextRegion): Box {
+function getRegionBox({ x, y, angle, length, height }: TextRegion): Box {
   const [cos, sin] = [Math.abs(Math.cos(angle)), Math.abs(Math.sin(angle))];
   const center = { left: x, top: y, right: x, bottom: y };
   return padBox(center, (length * cos + height * sin) / 2, (length * sin + height * cos) / 2);
@@ -53,6 +58,10 @@ export function getBoundingBox(regions: TextRegion[]): Box {
   };
 }
 
+export function getImageBox({ width, height }: ImageSize): Box {
+  return { left: 0, top: 0, right: width, bottom: height };
+}
+
 export function padBox(box: Box, paddingX: number, paddingY: number): Box {
   return {
     left: box.left - paddingX,
@@ -63,7 +72,7 @@ export function padBox(box: Box, paddingX: number, paddingY: number): Box {
 }
 
 /** Rounds `box` to whole pixels inside an image. */
-export function clampBox(box: Box, image: { width: number; height: number }): Box {
+export function clampBox(box: Box, image: ImageSize): Box {
   return {
     left: Math.max(0, Math.floor(box.left)),
     top: Math.max(0, Math.floor(box.top)),

@@ -1,52 +1,64 @@
-import { greatest, groups, sort } from "d3-array";
-import { createDetection, type ImageSize } from "./create-detection";
-import { getBoundingBox } from "./geometry";
+import { createDetection, type Facing } from "./create-detection";
+import { containsPoint, getBoundingBox, type Box, type ImageSize } from "./geometry";
 import type { Detection } from "./label-recognizer";
 import type { CatalogIndex } from "./matching/catalog-index";
-import { findLabels, listProductLines, MIN_LABEL_SCORE } from "./matching/find-labels";
+import { findLabels, findUnknownLabels, MIN_LABEL_SCORE } from "./matching/find-labels";
 import type { MatchedLine } from "./matching/find-words";
 import { matchLabel, type LabelMatch } from "./matching/match-label";
-import { getCoverage } from "./matching/score-product";
+import { mergeFacings } from "./merge-facings";
 import { findPriceTags, type PriceTag } from "./prices/find-price-tags";
 import { pairTags } from "./prices/pair-tags";
 
-interface Facing {
-  match: LabelMatch;
-  priceCents: number | null;
+interface ShelfTag extends PriceTag {
+  /** The product that the tag's own text names. */
+  match: LabelMatch | null;
 }
 
-function findFacings(index: CatalogIndex, lines: MatchedLine[]): Facing[] {
-  const tags = findPriceTags(lines);
-  const matchesByTag = new Map<PriceTag, LabelMatch>();
-  for (const tag of tags) {
+interface ShelfLabel {
+  lines: MatchedLine[];
+  box: Box;
+  match: LabelMatch | null;
+}
+
+function findShelfTags(index: CatalogIndex, lines: MatchedLine[]): ShelfTag[] {
+  return findPriceTags(lines).map((tag) => {
     const match = matchLabel(index, tag.textLines);
-    if (match && match.score >= MIN_LABEL_SCORE) matchesByTag.set(tag, match);
-  }
-  const tagLines = new Set([
-    ...tags.map((tag) => tag.priceLine),
-    ...[...matchesByTag.keys()].flatMap((tag) => tag.textLines),
-  ]);
-  const labels = findLabels(
-    index,
-    lines.filter((line) => !tagLines.has(line)),
-  ).map((match) => ({ match, box: getBoundingBox(listProductLines(match)) }));
-  const tagsByLabel = pairTags(labels, tags, ({ match }, tag) => {
-    const tagMatch = matchesByTag.get(tag);
-    return !tagMatch || tagMatch.product.brandKey === match.product.brandKey;
+    return { ...tag, match: match && match.score >= MIN_LABEL_SCORE ? match : null };
   });
-  const facings = labels.map((label) => {
-    const tag = tagsByLabel.get(label);
-    if (!tag) return { match: label.match, priceCents: null };
-    matchesByTag.delete(tag);
-    const match =
-      matchLabel(index, [...label.match.lines, ...tag.textLines], listProductLines(label.match)) ??
-      label.match;
-    return { match: { ...match, lines: label.match.lines }, priceCents: tag.priceCents };
-  });
+}
+
+function findShelfLabels(
+  index: CatalogIndex,
+  lines: MatchedLine[],
+  tags: ShelfTag[],
+): ShelfLabel[] {
+  const excludeTagLines = (excludedTags: ShelfTag[]): MatchedLine[] =>
+    lines.filter(
+      (line) =>
+        !tags.some((tag) => containsPoint(tag.priceLine, line)) &&
+        !excludedTags.some((tag) => tag.textLines.includes(line)),
+    );
+  const matches = findLabels(index, excludeTagLines(tags.filter((tag) => tag.match)));
   return [
-    ...facings,
-    ...[...matchesByTag].map(([{ priceCents }, match]) => ({ match, priceCents })),
-  ];
+    ...matches.map((match) => ({ lines: match.productLines, match })),
+    ...findUnknownLabels(excludeTagLines(tags), matches).map((labelLines) => ({
+      lines: labelLines,
+      match: null,
+    })),
+  ].map((label) => ({ ...label, box: getBoundingBox(label.lines) }));
+}
+
+function canPair(label: ShelfLabel, tag: ShelfTag): boolean {
+  return !tag.match || tag.match.product.brandKey === label.match?.product.brandKey;
+}
+
+/** The tag's text can settle which of its brand's products a label shows. */
+function joinTag(index: CatalogIndex, { lines, match }: ShelfLabel, tag: ShelfTag): Facing {
+  return {
+    lines,
+    match: match && matchLabel(index, [...new Set([...match.lines, ...tag.textLines])], lines),
+    priceCents: tag.priceCents,
+  };
 }
 
 export function interpretShelf(
@@ -54,20 +66,20 @@ export function interpretShelf(
   lines: MatchedLine[],
   image: ImageSize,
 ): Detection[] {
-  const facings = sort(findFacings(index, lines), ({ match }) => -match.confidence);
-  const kept: Facing[] = [];
-  for (const facing of facings) {
-    const { product, confidence, evidence } = facing.match;
-    const isBrandOnly =
-      confidence < 0.6 &&
-      getCoverage(index, evidence, product.expressionWords) < 0.5 &&
-      facing.priceCents === null;
-    const same = kept.find(
-      ({ match }) =>
-        match.product === product || (isBrandOnly && match.product.brandKey === product.brandKey),
+  const tags = findShelfTags(index, lines);
+  const labels = findShelfLabels(index, lines, tags);
+  const tagsByLabel = pairTags(labels, tags, canPair);
+  const labelFacings = labels.map((label) => {
+    const tag = tagsByLabel.get(label);
+    return tag ? joinTag(index, label, tag) : { ...label, priceCents: null };
+  });
+  const pairedTags = new Set(tagsByLabel.values());
+  const tagFacings = tags
+    .filter((tag) => !pairedTags.has(tag))
+    .flatMap(({ match, priceCents }) =>
+      match ? { lines: match.productLines, match, priceCents } : [],
     );
-    if (same) same.priceCents ??= facing.priceCents;
-    else kept.push(facing);
-  }
-  return kept.map(({ match, priceCents }) => createDetection(match, priceCents, image));
+  return mergeFacings([...labelFacings, ...tagFacings]).map((facing) =>
+    createDetection(facing, image),
+  );
 }

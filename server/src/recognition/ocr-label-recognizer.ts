@@ -4,19 +4,29 @@ import type { LabelRecognizer } from "./label-recognizer";
 import { buildCatalogIndex } from "./matching/catalog-index";
 import { loadOcrEngine } from "./ocr/ocr-engine";
 import { decodeImage } from "./ocr/rgb-image";
-import { readLines } from "./read-photo";
+import { readBarcodeLines } from "./read-barcodes";
+import { readShelfPhoto, readSinglePhoto } from "./read-photo";
+
+const PIPELINES = {
+  single: { maxSidePixels: 1600, readPhoto: readSinglePhoto, interpretLines: interpretSingle },
+  shelf: { maxSidePixels: 3200, readPhoto: readShelfPhoto, interpretLines: interpretShelf },
+};
 
 export async function createOcrLabelRecognizer(): Promise<LabelRecognizer> {
   const engine = await loadOcrEngine();
-  let index = buildCatalogIndex([]);
+  let currentIndex = buildCatalogIndex([]);
   return {
     setCatalog(bottles) {
-      index = buildCatalogIndex(bottles);
+      currentIndex = buildCatalogIndex(bottles);
     },
     async recognizePhoto(photo, mode) {
-      const image = await decodeImage(photo, mode === "single" ? 1600 : 3200);
-      const lines = await readLines(engine, index, image, mode);
-      return (mode === "single" ? interpretSingle : interpretShelf)(index, lines, image);
+      // One photo sees one catalog, even if `setCatalog` is called meanwhile.
+      const index = currentIndex;
+      const { maxSidePixels, readPhoto, interpretLines } = PIPELINES[mode];
+      const image = await decodeImage(photo, maxSidePixels);
+      const textLines = await readPhoto({ engine, index, image });
+      const barcodeLines = index.hasBarcodes ? await readBarcodeLines(image) : [];
+      return interpretLines(index, [...textLines, ...barcodeLines], image);
     },
   };
 }

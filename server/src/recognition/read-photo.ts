@@ -1,21 +1,50 @@
-import type { CatalogIndex } from "./matching/catalog-index";
-import { findWords, type MatchedLine } from "./matching/find-words";
-import type { OcrEngine } from "./ocr/ocr-engine";
-import type { RgbImage } from "./ocr/rgb-image";
-import type { PhotoMode } from "./label-recognizer";
+import { quantile } from "d3-array";
+import { getImageBox, padBox } from "./geometry";
+import { matchSingleLabel } from "./interpret-single";
+import type { MatchedLine } from "./matching/find-words";
+import { readLines, type PhotoContext, type ReadingPass } from "./read-lines";
 
-export async function readLines(
-  engine: OcrEngine,
-  index: CatalogIndex,
-  image: RgbImage,
-  mode: PhotoMode,
-): Promise<MatchedLine[]> {
-  const pixelCount = mode === "single" ? 250_000 : 2_400_000;
-  const zoom = Math.min(1.6, Math.sqrt(pixelCount / image.width / image.height));
-  const area = { left: 0, top: 0, right: image.width, bottom: image.height };
-  const lines: MatchedLine[] = [];
-  for (const region of await engine.detectText(image, area, zoom)) {
-    lines.push(findWords(index.terms, await engine.recognizeLine(image, region)));
+const CERTAIN_CATALOG_SHARE = 0.92;
+
+const SHELF_OVERVIEW = { maxPixelCount: 250_000, maxFrameCount: 300 };
+const SHELF_DETAIL = { minPixelCount: 1_000_000, maxPixelCount: 3_400_000, maxFrameCount: 4000 };
+/** The detail pass enlarges a shelf until its larger text is this tall. */
+const DETAIL_TEXT_HEIGHT_PIXELS = 42;
+/** With fewer lines, the labels were too small for the overview and it saw only signs. */
+const MIN_OVERVIEW_LINE_COUNT = 8;
+
+/** Most labels are certain after the first pass. The others look for smaller and larger type. */
+export async function readSinglePhoto(context: PhotoContext): Promise<MatchedLine[]> {
+  const { index, image } = context;
+  const wholeArea = getImageBox(image);
+  const centerArea = padBox(wholeArea, -0.2 * image.width, -0.1 * image.height);
+  const passes: ReadingPass[] = [
+    { area: wholeArea, maxPixelCount: 250_000, maxFrameCount: 400 },
+    { area: centerArea, maxPixelCount: 600_000, maxFrameCount: 250 },
+    { area: wholeArea, maxPixelCount: 60_000, maxFrameCount: 80 },
+  ];
+  let lines: MatchedLine[] = [];
+  for (const pass of passes) {
+    lines = await readLines(context, pass, lines);
+    if ((matchSingleLabel(index, lines, image)?.catalogShare ?? 0) >= CERTAIN_CATALOG_SHARE) break;
   }
   return lines;
+}
+
+/** The overview reads large type, and shows how much to enlarge the photo for the rest. */
+export async function readShelfPhoto(context: PhotoContext): Promise<MatchedLine[]> {
+  const { image } = context;
+  const area = getImageBox(image);
+  const lines = await readLines(context, { area, ...SHELF_OVERVIEW }, []);
+
+  const largeTextHeight = quantile(lines, 0.75, (line) => line.height) ?? 0;
+  const zoom =
+    lines.length < MIN_OVERVIEW_LINE_COUNT ? Infinity : DETAIL_TEXT_HEIGHT_PIXELS / largeTextHeight;
+  const pixelCount = Math.max(image.width * image.height * zoom ** 2, SHELF_DETAIL.minPixelCount);
+  const maxPixelCount = Math.min(pixelCount, SHELF_DETAIL.maxPixelCount);
+  return readLines(
+    context,
+    { area, maxPixelCount, maxFrameCount: SHELF_DETAIL.maxFrameCount },
+    lines,
+  );
 }

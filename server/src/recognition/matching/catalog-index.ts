@@ -1,140 +1,86 @@
 import { group, rollup } from "d3-array";
-import { normalizeName, tokenizeName } from "../../catalog/normalize-name";
+import { normalizeName } from "../../catalog/normalize-name";
+import { COMMON_WORDS } from "../../catalog/vocabulary";
 import type { CatalogBottle } from "../label-recognizer";
-import { BOILERPLATE_WORDS, FILLER_WORDS } from "./label-vocabulary";
-import { parseAge } from "./parse-attributes";
-import { buildTermIndex, listWordSequences, type Term, type TermIndex } from "./term-index";
+import { BOILERPLATE_WORDS } from "./label-vocabulary";
+import { createProduct, type Product } from "./product";
+import { buildTermIndex, type TermIndex } from "./term-index";
 
-/** The frequency of a boilerplate word, on the scale of products that print it. */
-const BOILERPLATE_FREQUENCY = 150;
-/** An imported or user-made product counts for less: it is rarer, and its name is unchecked. */
-const UNBUNDLED_FREQUENCY = 0.1;
 /** A word that this many brands use has no rarity left. */
 const COMMON_BRAND_COUNT = 400;
 const MIN_RARITY = 0.15;
+const MAX_COMMON_WORD_RARITY = 0.45;
 const MIN_KEYWORD_RARITY = 0.7;
-
-/** One name in the catalog, in all its sizes. */
-export interface Product {
-  /** The bottle that stands for the product when the photo shows no size. */
-  defaultBottle: CatalogBottle;
-  bottles: CatalogBottle[];
-  brandKey: string;
-  brandWords: string[];
-  /** The words of the name that tell the product from others of its brand. */
-  expressionWords: string[];
-  phrases: string[][];
-  ageYears: number | null;
-  isFlagship: boolean;
-}
+/** Shorter words turn up by chance, inside other words and in misread text. */
+const DISTINCTIVE_WORD_LENGTH = 5;
 
 export interface CatalogIndex {
   terms: TermIndex;
   /** From 1 for a word of one brand down to `MIN_RARITY` for boilerplate. */
   rarityByWord: Map<string, number>;
-  /** Products by their brand's words and their other rare words. */
+  /** Products by their barcodes, their brand's words and their other rare words. */
   productsByKeyword: Map<string, Product[]>;
   productsByBrand: Map<string, Product[]>;
-  bottlesByUpc: Map<string, CatalogBottle>;
+  /** Words with which several brands mark a variant, such as "madeira" or "peach". */
+  variantWords: Set<string>;
+  hasBarcodes: boolean;
 }
 
-function listSignificantWords(text: string, excludedWords: string[] = []): string[] {
-  const isExcluded = (word: string): boolean =>
-    FILLER_WORDS.has(word) || excludedWords.some((other) => word === other || word === `${other}s`);
-  return [...new Set(tokenizeLabel(text))].filter((word) => !isExcluded(word));
+function countBrands(products: Product[]): number {
+  return new Set(products.map((product) => product.brandKey)).size;
 }
 
-/** Joins initials, as in "E.H. Taylor" and "J&B", since one letter matches almost any text. */
-function tokenizeLabel(text: string): string[] {
-  const joinedText = normalizeName(text).replace(/(?<=\b[a-z]) (?=[a-z]\b)|\./g, "");
-  return tokenizeName(joinedText).filter((word) => /\d|../.test(word));
-}
-
-function createProduct(bottles: CatalogBottle[]): Product {
-  const defaultBottle = bottles.reduce((best, bottle) =>
-    bottle.sizeMl === 750 && best.sizeMl !== 750 ? bottle : best,
-  );
-  const { name, brand } = defaultBottle;
-  const brandWords = listSignificantWords(brand);
-  const expressionWords = listSignificantWords(name, brandWords);
-  const phrases = [...new Set(bottles.flatMap((bottle) => bottle.labelPhrases))];
-  return {
-    defaultBottle,
-    bottles,
-    brandKey: brandWords.join(""),
-    brandWords,
-    expressionWords,
-    phrases: phrases.map((text) => listSignificantWords(text, [...brandWords, ...expressionWords])),
-    ageYears: parseAge(name),
-    isFlagship: bottles.some((bottle) => bottle.isFlagship),
-  };
-}
-
-function listTerms(products: Product[]): Iterable<Term> {
-  const termsByKey = new Map<string, Term>();
-  const addTerm = (key: string, frequency: number): void => {
-    const words = key.split(" ");
-    const term = termsByKey.get(key) ?? { text: words.join(""), words, frequency: 0 };
-    term.frequency += frequency;
-    termsByKey.set(key, term);
-  };
-  for (const word of BOILERPLATE_WORDS) addTerm(word, BOILERPLATE_FREQUENCY);
-  for (const { bottles, defaultBottle } of products) {
-    const texts = [
-      defaultBottle.brand,
-      defaultBottle.name,
-      ...bottles.flatMap((bottle) => bottle.labelPhrases),
-    ];
-    const sequences = texts.flatMap((text) => listWordSequences(tokenizeLabel(text)));
-    for (const key of new Set(sequences.map((words) => words.join(" ")))) {
-      addTerm(key, defaultBottle.isBundled ? 1 : UNBUNDLED_FREQUENCY);
-    }
-  }
-  return termsByKey.values();
-}
-
-export function listProductWords(product: Product): string[] {
-  return [
-    ...new Set([...product.brandWords, ...product.expressionWords, ...product.phrases.flat()]),
-  ];
+function isVariantWord(word: string, products: Product[]): boolean {
+  const variants = products.filter(({ expressionWords }) => expressionWords.includes(word));
+  return /^[a-z]{4}/.test(word) && !BOILERPLATE_WORDS.has(word) && countBrands(variants) > 1;
 }
 
 function computeRarity(word: string, products: Product[]): number {
   if (BOILERPLATE_WORDS.has(word)) return MIN_RARITY;
-  const brandCount = new Set(products.map((product) => product.brandKey)).size;
-  // Short words turn up by chance, in other words and in misread text.
-  const lengthFactor = Math.min(1, (word.length + 2) / (5 + 2));
+  // Imported lists spell one brand in many ways, which must not make a bundled brand look common.
+  const bundledProducts = products.filter((product) => product.isBundled);
+  const countedProducts = bundledProducts.length > 0 ? bundledProducts : products;
+  const brandCount = countBrands(countedProducts);
+  const rarity =
+    Math.sqrt(Math.min(1, word.length / DISTINCTIVE_WORD_LENGTH)) *
+    (1 - Math.log(brandCount) / Math.log(COMMON_BRAND_COUNT));
   return Math.max(
     MIN_RARITY,
-    lengthFactor * (1 - Math.log(brandCount) / Math.log(COMMON_BRAND_COUNT)),
+    Math.min(rarity, COMMON_WORDS.has(word) ? MAX_COMMON_WORD_RARITY : 1),
   );
 }
 
 export function buildCatalogIndex(bottles: CatalogBottle[]): CatalogIndex {
   const products = [...rollup(bottles, createProduct, ({ name }) => normalizeName(name)).values()];
   const productsByWord = rollup(
-    products.flatMap((product) => listProductWords(product).map((word) => ({ word, product }))),
+    products.flatMap((product) => product.allWords.map((word) => ({ word, product }))),
     (uses) => uses.map((use) => use.product),
     (use) => use.word,
   );
   const rarityByWord = new Map<string, number>();
-  const productsByKeyword = new Map<string, Product[]>();
   for (const [word, wordProducts] of productsByWord) {
-    const rarity = computeRarity(word, wordProducts);
-    rarityByWord.set(word, rarity);
-    productsByKeyword.set(
-      word,
-      wordProducts.filter(
-        ({ brandWords }) =>
-          rarity >= MIN_KEYWORD_RARITY || (rarity > MIN_RARITY && brandWords.includes(word)),
-      ),
-    );
+    rarityByWord.set(word, computeRarity(word, wordProducts));
   }
+  const getRarity = (word: string): number => rarityByWord.get(word) ?? 0;
+  const isKeyword = (word: string, { brandWords }: Product): boolean =>
+    getRarity(word) >= MIN_KEYWORD_RARITY ||
+    (brandWords.includes(word) && brandWords.every((other) => getRarity(other) <= getRarity(word)));
   return {
-    terms: buildTermIndex(listTerms(products)),
+    terms: buildTermIndex(products),
     rarityByWord,
-    productsByKeyword,
-    productsByBrand: group(products, (product) => product.brandKey),
-    bottlesByUpc: new Map(bottles.flatMap((bottle) => bottle.upcs.map((upc) => [upc, bottle]))),
+    productsByKeyword: new Map(
+      Array.from(productsByWord, ([word, wordProducts]) => [
+        word,
+        wordProducts.filter((product) => isKeyword(word, product)),
+      ]),
+    ),
+    productsByBrand: group(
+      products.filter((product) => product.isBundled),
+      (product) => product.brandKey,
+    ),
+    variantWords: new Set(
+      [...productsByWord].filter((entry) => isVariantWord(...entry)).map(([word]) => word),
+    ),
+    hasBarcodes: products.some((product) => product.upcs.length > 0),
   };
 }

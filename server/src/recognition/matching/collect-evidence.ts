@@ -1,15 +1,24 @@
-import { max, sum } from "d3-array";
+import { max, sort, sum } from "d3-array";
+import { extractSize } from "../../catalog/sizes";
+import type { CatalogIndex } from "./catalog-index";
 import type { MatchedLine } from "./find-words";
-import { parseAge, parseProof, parseSizeMl } from "./parse-attributes";
+import { parseAge, parseProof } from "./parse-attributes";
 
-const MIN_LEGIBLE_CONFIDENCE = 0.85;
+/** The log likelihood ratio of a certain word of rarity 1 in the label's largest type. */
+const WORD_SCORE = 6;
+const HEIGHT_EXPONENT = 0.25;
+const PROBABILITY_EXPONENT = 0.6;
+const MIN_LEGIBLE_CONFIDENCE = 0.8;
 /** With this many legible characters, a word of the name that was not read is probably absent. */
 const FULLY_LEGIBLE_CHARACTER_COUNT = 50;
 
-export interface WordEvidence {
+interface WordEvidence {
   probability: number;
-  /** The height of the word's line, as a fraction of the label's tallest line. */
-  relativeHeight: number;
+
+  /** From 0 to 1, for a certain word in the label's largest type. */
+  prominence: number;
+  /** How strongly the word speaks for a product that prints it. */
+  score: number;
 }
 
 /** What the lines of one label say about its product. */
@@ -18,6 +27,8 @@ export interface LabelEvidence {
   /** From 0 to 1. */
   legibility: number;
   ageYears: number | null;
+  /** Numbers that stand alone on a line, as many labels print the age. */
+  bareNumbers: number[];
   proof: number | null;
   sizeMl: number | null;
 }
@@ -26,29 +37,27 @@ export function isLegible(line: MatchedLine): boolean {
   return line.confidence >= MIN_LEGIBLE_CONFIDENCE;
 }
 
-export function collectEvidence(lines: MatchedLine[]): LabelEvidence {
-  const maxHeight = max(lines, (line) => (line.text.length > 2 ? line.height : 0)) ?? 0;
+export function collectEvidence(index: CatalogIndex, lines: MatchedLine[]): LabelEvidence {
+  const maxHeight = max(lines, (line) => (/[a-z]{3}/i.test(line.text) ? line.height : 0)) ?? 0;
   const words = new Map<string, WordEvidence>();
   for (const line of lines) {
     const relativeHeight = Math.min(1, line.height / maxHeight);
     for (const [word, probability] of line.probabilityByWord) {
-      const known = words.get(word);
-      if (
-        known &&
-        known.probability * known.relativeHeight ** 0.3 >= probability * relativeHeight ** 0.3
-      )
-        continue;
-      words.set(word, { probability, relativeHeight });
+      const rarity = index.rarityByWord.get(word) ?? 0;
+      const prominence = probability ** PROBABILITY_EXPONENT * relativeHeight ** HEIGHT_EXPONENT;
+      if (prominence <= (words.get(word)?.prominence ?? 0)) continue;
+      words.set(word, { probability, prominence, score: WORD_SCORE * rarity * prominence });
     }
   }
-  const legibleLines = lines.filter(isLegible).sort((first, second) => first.y - second.y);
+  const legibleLines = sort(lines.filter(isLegible), (line) => line.y);
   const text = legibleLines.map((line) => line.text).join("\n");
   const characterCount = sum(legibleLines, (line) => line.text.length);
   return {
     words,
     legibility: Math.min(1, characterCount / FULLY_LEGIBLE_CHARACTER_COUNT),
     ageYears: parseAge(text),
+    bareNumbers: text.match(/^[12]\d$/gm)?.map(Number) ?? [],
     proof: parseProof(text),
-    sizeMl: parseSizeMl(text),
+    sizeMl: extractSize(text).sizeMl,
   };
 }

@@ -1,34 +1,12 @@
-import { greatest } from "d3-array";
-import { isVertical, toRegionCoordinates } from "../geometry";
-import { listProductWords, type CatalogIndex } from "./catalog-index";
+import { greatest, sort } from "d3-array";
+import { SPIRIT_WORDS } from "../../catalog/vocabulary";
+import type { CatalogIndex } from "./catalog-index";
 import type { MatchedLine } from "./find-words";
+import { groupLabelLines } from "./group-lines";
+import { isTitleLine } from "./label-text";
 import { matchLabel, type LabelMatch } from "./match-label";
 
 export const MIN_LABEL_SCORE = 1;
-/** A label is at least this many text heights wide, however short its brand name. */
-const MIN_WIDTH_TO_HEIGHT = 3;
-// A label's extent around one of its lines, in label widths.
-const EXTENT_SIDEWAYS = 0.5;
-const EXTENT_ABOVE = 1;
-const EXTENT_BELOW = 1.5;
-
-/** Bottles stand upright, so a label's lines are stacked even where they slant. */
-export function groupLabelLines(anchor: MatchedLine, lines: MatchedLine[]): MatchedLine[] {
-  const width = Math.max(anchor.length, MIN_WIDTH_TO_HEIGHT * anchor.height);
-  const maxOffsetX = isVertical(anchor) ? 1.5 * anchor.height : EXTENT_SIDEWAYS * width;
-  return lines.filter(
-    ({ x, y }) =>
-      Math.abs(x - anchor.x) <= maxOffsetX &&
-      y >= anchor.y - EXTENT_ABOVE * width &&
-      y <= anchor.y + EXTENT_BELOW * width,
-  );
-}
-
-/** The lines that print a word of the matched product. */
-export function listProductLines({ lines, product }: LabelMatch): MatchedLine[] {
-  const words = listProductWords(product);
-  return lines.filter((line) => words.some((word) => line.probabilityByWord.has(word)));
-}
 
 /** Tries a label around every line and takes the best first, so no line names two bottles. */
 export function findLabels(index: CatalogIndex, lines: MatchedLine[]): LabelMatch[] {
@@ -47,9 +25,30 @@ export function findLabels(index: CatalogIndex, lines: MatchedLine[]): LabelMatc
     const best = greatest(matchesByAnchor.values(), (match) => match.score);
     if (!best) return labels;
     labels.push(best);
-    for (const line of listProductLines(best)) freeLines.delete(line);
+    for (const line of best.productLines) freeLines.delete(line);
     for (const [anchor, match] of matchesByAnchor) {
       if (match.lines.some((line) => !freeLines.has(line))) updateMatch(anchor);
     }
   }
+}
+
+function hasSpiritWord({ probabilityByWord }: MatchedLine): boolean {
+  return [...SPIRIT_WORDS, "whisky"].some((word) => (probabilityByWord.get(word) ?? 0) > 0.5);
+}
+
+/** Groups the lines that no matched label holds: a legible name over a word such as "bourbon". */
+export function findUnknownLabels(lines: MatchedLine[], matches: LabelMatch[]): MatchedLine[][] {
+  const matchedLines = new Set(matches.flatMap((match) => match.lines));
+  const freeLines = new Set(
+    sort(lines, (line) => -line.height).filter((line) => !matchedLines.has(line)),
+  );
+  const labels: MatchedLine[][] = [];
+  for (const anchor of freeLines) {
+    if (!isTitleLine(anchor)) continue;
+    const labelLines = groupLabelLines(anchor, [...freeLines]);
+    if (!labelLines.some(hasSpiritWord)) continue;
+    labels.push(labelLines);
+    for (const line of labelLines) freeLines.delete(line);
+  }
+  return labels;
 }

@@ -1,87 +1,107 @@
-import { sort } from "d3-array";
+import { sort, sum } from "d3-array";
 import { tokenizeName } from "../../catalog/normalize-name";
+import { STANDARD_SPELLINGS } from "../../catalog/vocabulary";
+import type { TextRegion } from "../geometry";
 import type { TextLine } from "../ocr/ocr-engine";
 import { alignTerm, scoreFrames, type Alignment } from "./align-term";
+import { NUMBERS_BY_WORD } from "./label-vocabulary";
+import { correctDigits } from "./parse-attributes";
 import { findSimilarTerms, type TermIndex } from "./term-index";
 
-/** The log odds that a word in a photo is a given term that one product prints. */
+/** The log odds that a word in a photo is a given term of frequency 1. */
 const TERM_PRIOR = -7;
-const MIN_LOG_ODDS = -3;
-const MIN_WORD_PROBABILITY = 0.05;
+const MIN_TERM_SCORE = -4;
+/** A truncated term vouches for a word only if some of that word is in the line. */
+const MIN_VISIBLE_WORD_SCORE = -1;
+const MIN_WORD_PROBABILITY = 0.03;
+/** In "Crafted from four select bourbons", "select" says little about the product's name. */
+const SENTENCE_WORD_WEIGHT = 0.4;
+const MIN_SENTENCE_LENGTH = 20;
+/** Excludes prices, dates, percentages and sizes. */
+const PLAIN_NUMBER_PATTERN = /(?<![\d,$/-]|\d\.)[1-9]\d{0,3}(?![\d%/-]|[.,]\d| ?[mc]l)/gi;
 
 /** A line with the catalog words that it may hold. */
-export interface MatchedLine extends TextLine {
+export interface MatchedLine extends TextRegion {
+  text: string;
+  confidence: number;
+  /** Also holds adjacent words, as in "single barrel". */
   probabilityByWord: Map<string, number>;
 }
 
-/** Forward-backward over all ways to cover a line with alignments that do not overlap. */
-function computePosteriors(alignments: Alignment[]): number[] {
-  const accumulateOdds = (
-    orderedAlignments: Alignment[],
-    isCompatible: (earlier: Alignment, alignment: Alignment) => boolean,
-  ): Map<Alignment, number> => {
-    const oddsByAlignment = new Map<Alignment, number>();
-    for (const alignment of orderedAlignments) {
-      let contextOdds = 1;
-      for (const [earlier, odds] of oddsByAlignment) {
-        if (isCompatible(earlier, alignment)) contextOdds += odds;
-      }
-      oddsByAlignment.set(alignment, contextOdds * Math.exp(alignment.score));
-    }
-    return oddsByAlignment;
-  };
-  const leftToRight = sort(alignments, (alignment) => alignment.startFrame);
-  const forward = accumulateOdds(leftToRight, (left, right) => left.endFrame <= right.startFrame);
-  const backward = accumulateOdds(
-    leftToRight.toReversed(),
-    (right, left) => left.endFrame <= right.startFrame,
-  );
-  const totalOdds = [...forward.values()].reduce((total, odds) => total + odds, 1);
-  return alignments.map(
-    (alignment) =>
-      ((forward.get(alignment) ?? 0) * (backward.get(alignment) ?? 0)) /
-      Math.exp(alignment.score) /
-      totalOdds,
-  );
+interface TermMatch extends Alignment {
+  words: string[];
 }
 
-/** Terms compete for the same frames, so "SINGLE BARREL" leaves little for the brand Barrell. */
-export function findWords(index: TermIndex, line: TextLine): MatchedLine {
-  const tokens = tokenizeName(line.text);
-  const frameScores = scoreFrames(line);
-  const matches = findSimilarTerms(index, tokens)
-    .map(({ text, words, frequency }) => {
-      const alignment = alignTerm(frameScores, text);
-      return { ...alignment, words, score: alignment.score + TERM_PRIOR + Math.log(frequency) };
-    })
-    .filter((match) => match.score > MIN_LOG_ODDS);
-
-  const posteriors = computePosteriors(matches);
-  const probabilityByWord = new Map<string, number>();
-  matches.forEach(({ words }, matchIndex) => {
-    const posterior = posteriors[matchIndex] ?? 0;
-    if (posterior < 0.002) return;
-    // A truncated term must not vouch for a word that lies wholly outside the line.
-    for (const word of words.filter(
-      (word, wordIndex) =>
-        words.length === 1 ||
-        (wordIndex > 0 && wordIndex < words.length - 1) ||
-        alignTerm(frameScores, word).score > -1,
-    )) {
-      probabilityByWord.set(word, Math.min(1, (probabilityByWord.get(word) ?? 0) + posterior));
+/** Sums, for each match, the odds of all non-overlapping sequences of the matches before it. */
+function sumContextOdds(orderedMatches: TermMatch[]): Map<TermMatch, number> {
+  const oddsByMatch = new Map<TermMatch, number>();
+  for (const match of orderedMatches) {
+    let contextOdds = 1;
+    for (const [other, odds] of oddsByMatch) {
+      const isDisjoint = other.endFrame <= match.startFrame || match.endFrame <= other.startFrame;
+      if (isDisjoint) contextOdds += odds * Math.exp(other.score);
     }
-  });
-  // An age is too short to beat the prior, and numbers are never matched approximately.
-  for (const [number] of line.text.matchAll(/(?<![\d.,$/-])\d{1,4}(?![\d%/-]|[.,]\d| ?[mc]l)/gi)) {
-    probabilityByWord.set(
-      number,
-      Math.max(probabilityByWord.get(number) ?? 0, line.confidence ** 2),
+    oddsByMatch.set(match, contextOdds);
+  }
+  return oddsByMatch;
+}
+
+/**
+ * The forward-backward algorithm. Terms compete for the same frames, so "SINGLE BARREL" leaves
+ * little probability for the brand Barrell.
+ */
+function computePosteriors(matches: TermMatch[]): [TermMatch, number][] {
+  const leftToRight = sort(matches, (match) => match.startFrame);
+  const rightOdds = sumContextOdds(leftToRight.toReversed());
+  const leftOdds = [...sumContextOdds(leftToRight)];
+  const totalOdds = 1 + sum(leftOdds, ([match, odds]) => odds * Math.exp(match.score));
+  return leftOdds.map(([match, odds]) => [
+    match,
+    (odds * Math.exp(match.score) * (rightOdds.get(match) ?? 0)) / totalOdds,
+  ]);
+}
+
+function isSentence(text: string): boolean {
+  return text.length >= MIN_SENTENCE_LENGTH && /[a-z]{4}/.test(text);
+}
+
+/** Numbers and shelf-tag abbreviations, which are too short to match approximately. */
+function listExactWords(text: string): string[] {
+  const spellings = tokenizeName(text).map(
+    (token) => STANDARD_SPELLINGS.get(token) ?? NUMBERS_BY_WORD.get(token) ?? "",
+  );
+  return [...(text.match(PLAIN_NUMBER_PATTERN) ?? []), ...tokenizeName(spellings.join(" "))];
+}
+
+export function findWords(index: TermIndex, line: TextLine): MatchedLine {
+  const text = correctDigits(line.hasRaisedCents ? line.text.replace(/\d\d$/, ".$&") : line.text);
+  const frameScores = scoreFrames(line);
+  const matches = findSimilarTerms(index, tokenizeName(text))
+    .map((term) => {
+      const { score, startFrame, endFrame } = alignTerm(frameScores, term.text);
+      const prior = TERM_PRIOR + Math.log(term.frequency);
+      return { words: term.words, score: score + prior, startFrame, endFrame };
+    })
+    .filter((match) => match.score > MIN_TERM_SCORE);
+
+  const probabilityByWord = new Map<string, number>();
+  const addProbability = (word: string, probability: number): void => {
+    probabilityByWord.set(word, Math.min(1, (probabilityByWord.get(word) ?? 0) + probability));
+  };
+  for (const [{ words }, posterior] of computePosteriors(matches)) {
+    if (posterior < MIN_WORD_PROBABILITY) continue;
+    const visibleWords = words.filter(
+      (word) => alignTerm(frameScores, word).score > MIN_VISIBLE_WORD_SCORE,
+    );
+    const weight = words.length === 1 && isSentence(text) ? SENTENCE_WORD_WEIGHT : 1;
+    for (const word of visibleWords) addProbability(word, weight * posterior);
+  }
+  for (const { words } of matches.filter((match) => match.words.length === 2 && match.score > 0)) {
+    addProbability(
+      words.join(" "),
+      Math.min(...words.map((word) => probabilityByWord.get(word) ?? 0)),
     );
   }
-  return {
-    ...line,
-    probabilityByWord: new Map(
-      [...probabilityByWord].filter(([, probability]) => probability >= MIN_WORD_PROBABILITY),
-    ),
-  };
+  for (const word of new Set(listExactWords(text))) addProbability(word, line.confidence ** 2);
+  return { ...line, text, probabilityByWord };
 }

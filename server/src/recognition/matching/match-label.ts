@@ -1,53 +1,37 @@
-import { max, sort, sum } from "d3-array";
-import { listProductWords, type CatalogIndex, type Product } from "./catalog-index";
+import { sort, sum } from "d3-array";
+import type { CatalogIndex } from "./catalog-index";
 import { collectEvidence, type LabelEvidence } from "./collect-evidence";
 import type { MatchedLine } from "./find-words";
-import { BOILERPLATE_WORDS } from "./label-vocabulary";
-import { getCoverage, scoreAttributes, scoreProduct, scoreWords } from "./score-product";
+import { hasOtherTitle } from "./label-text";
+import type { Product } from "./product";
+import { getCoverage, scoreAttributes, scoreProduct, scoreUnlistedRelease } from "./score-product";
 
 const MAX_CANDIDATE_COUNT = 3;
-/** The log odds of a release that the catalog lacks, when the best product explains every word. */
-const UNLISTED_RELEASE_SCORE = -3;
-const UNEXPLAINED_WORD_WEIGHT = 0.5;
+const UNLISTED_BRAND_ODDS = 10;
+/** For a label that shows only part of the brand, under a name that is not the product's. */
+const OTHER_TITLE_SCORE = -5;
+const MIN_BRAND_COVERAGE = 0.7;
+/** A runner-up of another brand is offered only with this share of the best product's odds. */
+const MIN_OTHER_BRAND_ODDS_RATIO = 0.02;
 
 export interface LabelMatch {
   lines: MatchedLine[];
+  /** The lines that print a word of `product`. */
+  productLines: MatchedLine[];
   evidence: LabelEvidence;
   product: Product;
   /** `product` and its runners-up. */
   candidates: Product[];
   /** The log odds that the label is of the product's brand. */
   score: number;
+  /** The probability of `product` if the catalog lists every release of its brand. */
+  catalogShare: number;
   confidence: number;
 }
 
-function scoreUnlistedRelease(
-  index: CatalogIndex,
-  evidence: LabelEvidence,
-  product: Product,
-): number {
-  const productWords = listProductWords(product);
-  const unexplainedWords = [...evidence.words.keys()].filter(
-    (word) => !productWords.includes(word) && !BOILERPLATE_WORDS.has(word),
-  );
-  const unexplainedScores = sort(
-    unexplainedWords.map(
-      (word) =>
-        scoreWords(index, evidence, [word]) *
-        (evidence.words.get(word)?.relativeHeight ?? 0) ** 0.5,
-    ),
-    (score) => -score,
-  );
-  return (
-    UNLISTED_RELEASE_SCORE +
-    UNEXPLAINED_WORD_WEIGHT * sum(unexplainedScores.slice(0, 3)) +
-    1.5 *
-      (product.expressionWords.some((word) => !BOILERPLATE_WORDS.has(word))
-        ? 1 - getCoverage(index, evidence, product.expressionWords) * 1.5
-        : 0) +
-    2 * (1 - getCoverage(index, evidence, product.brandWords)) -
-    scoreAttributes(evidence, product)
-  );
+function scoreTitle(lines: MatchedLine[], evidence: LabelEvidence, product: Product): number {
+  const hasBrand = getCoverage(evidence, product.brandWords) >= MIN_BRAND_COVERAGE;
+  return !hasBrand && hasOtherTitle(lines, product.allWords) ? OTHER_TITLE_SCORE : 0;
 }
 
 /** Ranks the products that have a keyword in `keyLines` by all of `lines`. */
@@ -58,7 +42,7 @@ export function matchLabel(
 ): LabelMatch | null {
   const keywords = keyLines.flatMap((line) => [...line.probabilityByWord.keys()]);
   const products = new Set(keywords.flatMap((word) => index.productsByKeyword.get(word) ?? []));
-  const evidence = collectEvidence(lines);
+  const evidence = collectEvidence(index, lines);
   const ranking = sort(
     [...products].map((product) => ({
       product,
@@ -66,17 +50,29 @@ export function matchLabel(
     })),
     ({ odds }) => -odds,
   );
-  const [best] = ranking;
-  if (!best) return null;
+  if (!ranking[0]) return null;
 
-  const unlistedOdds = best.odds * Math.exp(scoreUnlistedRelease(index, evidence, best.product));
-  const siblings = ranking.filter(({ product }) => product.brandKey === best.product.brandKey);
+  const { product, odds } = ranking[0];
+  const siblings = ranking.filter((entry) => entry.product.brandKey === product.brandKey);
+  const titleScore = scoreTitle(lines, evidence, product);
+  const totalOdds =
+    sum(ranking, (entry) => entry.odds) + UNLISTED_BRAND_ODDS * Math.exp(-titleScore);
+  const unlistedReleaseOdds = odds * Math.exp(scoreUnlistedRelease(index, evidence, product));
+  // A conflicting age or proof speaks against the product, but not against its brand.
+  const conflictScore = Math.min(0, scoreAttributes(evidence, product));
   return {
     lines,
+    productLines: lines.filter((line) =>
+      product.allWords.some((word) => line.probabilityByWord.has(word)),
+    ),
     evidence,
-    product: best.product,
-    candidates: ranking.slice(0, MAX_CANDIDATE_COUNT).map(({ product }) => product),
-    score: Math.log(sum(siblings, ({ odds }) => odds)),
-    confidence: best.odds / (10 + unlistedOdds + sum(ranking, ({ odds }) => odds)),
+    product,
+    candidates: ranking
+      .filter((entry) => siblings.includes(entry) || entry.odds > MIN_OTHER_BRAND_ODDS_RATIO * odds)
+      .slice(0, MAX_CANDIDATE_COUNT)
+      .map((entry) => entry.product),
+    score: Math.log(sum(siblings, (entry) => entry.odds)) + titleScore - conflictScore,
+    catalogShare: odds / totalOdds,
+    confidence: odds / (totalOdds + unlistedReleaseOdds),
   };
 }

@@ -1,27 +1,30 @@
-const BOTTLE_SIZES_ML = [50, 100, 200, 375, 500, 700, 750, 1000, 1750];
-const MILLILITERS_BY_UNIT: Record<string, number> = { ml: 1, cl: 10, l: 1000 };
+import { NUMBERS_BY_WORD } from "./label-vocabulary";
+
 const MIN_PROOF = 30;
 const MAX_PROOF = 190;
+const AGE = String.raw`[1-9]\d?|${[...NUMBERS_BY_WORD.keys()].join("|")}`;
+const AGE_PATTERN = new RegExp(
+  String.raw`(?<![\d.]|twenty.?)(${AGE})[\s-]*(?:year|yr)|aged\s*([1-9]\d?)(?![\d.%])`,
+);
+
+/** Turns an O or l that stands in a number into a digit, and a 0 in a word into a letter. */
+export function correctDigits(text: string): string {
+  return text
+    .replace(/(?<=[a-z]{2})0+(?=[a-z])/gi, (zeros) => "O".repeat(zeros.length))
+    .replace(/(?<=\d\.?)o(?=[\d.%]|\b|y|pr|ml)/gi, "0")
+    .replace(/(?<=\d)[li](?= ?y)|\b[li](?=\d ?y)/gi, "1");
+}
 
 export function parseAge(text: string): number | null {
-  const match = /(?<![\d.])([1-9]\d?)[\s-]*(?:year|yr)|aged\s*([1-9]\d?)(?![\d.%])/i.exec(text);
-  return match ? Number(match[1] ?? match[2]) : null;
+  const match = AGE_PATTERN.exec(text.toLowerCase());
+  const age = match?.[1] ?? match?.[2];
+  return age === undefined ? null : (NUMBERS_BY_WORD.get(age) ?? Number(age));
 }
 
 /** Reads a stated proof, or else doubles the alcohol by volume. */
 export function parseProof(text: string): number | null {
-  const proof = /(?<![\d.])(\d{2,3}(?:\.\d)?) ?pr[o0]{2}/i.exec(text)?.[1];
-  const percentage = /(?<![\d.])(\d{2}(?:\.\d\d?)?) ?% ?(?:alc|vol|abv)/i.exec(
-    text.replace(/alc\.(?=\d)/gi, " "),
-  )?.[1];
+  const proof = /(?<![\d.])(\d{2,3}(?:\.\d)?) ?proo/i.exec(text)?.[1];
+  const percentage = /(?<!\d\.?)(\d{2}(?:\.\d\d?)?) ?% ?(?:alc|vol|abv)/i.exec(text)?.[1];
   const values = [Number(proof), 2 * Number(percentage)];
   return values.find((value) => value >= MIN_PROOF && value <= MAX_PROOF) ?? null;
-}
-
-export function parseSizeMl(text: string): number | null {
-  const matches = text.toLowerCase().matchAll(/(?<![\d.])(\d+(?:\.\d+)?) ?(ml|cl|l(?=it|\b))/g);
-  const sizes = [...matches].map(
-    ([, amount, unit = ""]) => Number(amount) * (MILLILITERS_BY_UNIT[unit] ?? 0),
-  );
-  return sizes.find((sizeMl) => BOTTLE_SIZES_ML.includes(sizeMl)) ?? null;
 }

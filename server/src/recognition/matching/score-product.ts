@@ -1,92 +1,135 @@
-import { max, sum } from "d3-array";
-import { BOTTLE_CATEGORIES } from "../../catalog/categories";
-import type { CatalogIndex, Product } from "./catalog-index";
+import { max, mean, sort, sum } from "d3-array";
+import type { CatalogIndex } from "./catalog-index";
 import type { LabelEvidence } from "./collect-evidence";
-import { BOILERPLATE_WORDS } from "./label-vocabulary";
+import { BOILERPLATE_WORDS, CATEGORY_WORDS } from "./label-vocabulary";
+import type { Product } from "./product";
 
-// Scores are log odds against a label that is not in the catalog.
-const BASE_SCORE = -7;
+// A product's score is its log odds against a label of no brand in the catalog.
+const BASE_SCORE = -7.5;
 const FLAGSHIP_SCORE = 1.5;
 const UNBUNDLED_SCORE = -2;
-/** For a word of rarity 1 in the label's largest type. */
-const WORD_SCORE = 6;
+/** A brand with more products fills more of a shelf. */
+const BRAND_SIZE_WEIGHT = 0.5;
+const MAX_BRAND_WORDS_SCORE = 8;
 const WHOLE_BRAND_SCORE = 4;
+const WHOLE_EXPRESSION_SCORE = 1;
+const PAIR_SCORE = 2;
 const PHRASE_WEIGHT = 0.6;
+const BARCODE_SCORE = 20;
 const MISSING_WORD_SCORE = -1.5;
+/** Labels often leave out a flagship's expression ("Black Label") and boilerplate ("Blended"). */
+const OPTIONAL_WORD_WEIGHT = 0.3;
 const AGREEMENT_SCORE = 1;
 const CONFLICT_SCORE = -2.5;
-const HEIGHT_EXPONENT = 0.25;
-const PROOF_TOLERANCE = 0.5;
+
+// These are log odds against the best product.
+const UNLISTED_RELEASE_SCORE = -2;
+const UNEXPLAINED_WORD_WEIGHT = 0.75;
+const MAX_UNEXPLAINED_WORD_COUNT = 3;
+const READ_EXPRESSION_SCORE = -1;
+const UNREAD_EXPRESSION_SCORE = 2;
 
 function getProbability(evidence: LabelEvidence, word: string): number {
   return evidence.words.get(word)?.probability ?? 0;
 }
 
-export function scoreWords(index: CatalogIndex, evidence: LabelEvidence, words: string[]): number {
-  return sum(words, (word) => {
-    const { probability = 0, relativeHeight = 0 } = evidence.words.get(word) ?? {};
-    const rarity = index.rarityByWord.get(word) ?? 0;
-    return WORD_SCORE * rarity * probability * relativeHeight ** HEIGHT_EXPONENT;
-  });
+function scoreWords(evidence: LabelEvidence, words: string[]): number {
+  return sum(words, (word) => evidence.words.get(word)?.score);
 }
 
-/** The share of `words` that was read, from 0 to 1, with rare words counting for more. */
-export function getCoverage(index: CatalogIndex, evidence: LabelEvidence, words: string[]): number {
-  const getWeight = (word: string): number => (index.rarityByWord.get(word) ?? 0) + 0.2;
-  const readWeight = sum(words, (word) => getWeight(word) * getProbability(evidence, word));
-  return words.length === 0 ? 0 : readWeight / sum(words, getWeight);
+function getWordWeight(word: string): number {
+  return BOILERPLATE_WORDS.has(word) ? OPTIONAL_WORD_WEIGHT : 1;
 }
 
-export function scoreBrand(index: CatalogIndex, evidence: LabelEvidence, product: Product): number {
-  return (
-    Math.min(WORD_SCORE * 1.3, scoreWords(index, evidence, product.brandWords)) +
-    WHOLE_BRAND_SCORE * getCoverage(index, evidence, product.brandWords) ** 2
+/** The share of `words` that was read, from 0 to 1. */
+export function getCoverage(evidence: LabelEvidence, words: string[]): number {
+  const readWeight = sum(words, (word) => getWordWeight(word) * getProbability(evidence, word));
+  return words.length === 0 ? 0 : readWeight / sum(words, getWordWeight);
+}
+
+/** How much was read, from 0 to 1, of the words that tell the product from its siblings. */
+export function getExpressionCoverage(evidence: LabelEvidence, product: Product): number {
+  return getCoverage(
+    evidence,
+    product.expressionWords.filter((word) => !BOILERPLATE_WORDS.has(word)),
   );
 }
 
-function scoreExpression(index: CatalogIndex, evidence: LabelEvidence, product: Product): number {
-  const missingCount = sum(
-    product.expressionWords,
-    (word) => (1 - getProbability(evidence, word)) * (BOILERPLATE_WORDS.has(word) ? 0.3 : 1),
-  );
+function scorePrior(index: CatalogIndex, product: Product): number {
+  const brandSize = index.productsByBrand.get(product.brandKey)?.length ?? 1;
   return (
-    scoreWords(index, evidence, product.expressionWords) +
+    BASE_SCORE +
+    BRAND_SIZE_WEIGHT * Math.log(brandSize) +
+    (product.isFlagship ? FLAGSHIP_SCORE : 0) +
+    (product.isBundled ? 0 : UNBUNDLED_SCORE)
+  );
+}
+
+function scoreBrand(evidence: LabelEvidence, { brandWords, brandKey }: Product): number {
+  const prominences = brandWords.map((word) => evidence.words.get(word)?.prominence ?? 0);
+  // The words of a brand appear together, so two of them prove little more than one.
+  const wordsScore = Math.min(
+    scoreWords(evidence, brandWords),
+    MAX_BRAND_WORDS_SCORE * (max(prominences) ?? 0),
+  );
+  // A brand such as "99" appears whole by chance.
+  if (brandKey.length <= 2) return wordsScore;
+  return wordsScore + WHOLE_BRAND_SCORE * (mean(prominences) ?? 0) ** 3;
+}
+
+function scoreExpression(evidence: LabelEvidence, product: Product): number {
+  const { expressionWords, expressionPairs, isFlagship } = product;
+  const missingWeight =
+    sum(expressionWords, getWordWeight) * (1 - getCoverage(evidence, expressionWords));
+  return (
+    scoreWords(evidence, expressionWords) +
+    WHOLE_EXPRESSION_SCORE * getExpressionCoverage(evidence, product) +
+    PAIR_SCORE * sum(expressionPairs, (pair) => getProbability(evidence, pair)) +
+    // The words of an expression are missed together, so each further one counts for less.
     MISSING_WORD_SCORE *
-      missingCount ** 0.7 *
-      (product.isFlagship ? 0.3 : 1) *
+      Math.log2(1 + missingWeight) *
+      (isFlagship ? OPTIONAL_WORD_WEIGHT : 1) *
       (1 + evidence.legibility)
   );
 }
 
-function scorePhrases(index: CatalogIndex, evidence: LabelEvidence, product: Product): number {
-  return sum(
-    product.phrases,
-    (words) =>
-      PHRASE_WEIGHT * scoreWords(index, evidence, words) * getCoverage(index, evidence, words),
+function scorePhrases(evidence: LabelEvidence, { phrases }: Product): number {
+  return (
+    PHRASE_WEIGHT *
+    sum(phrases, (words) => scoreWords(evidence, words) * getCoverage(evidence, words))
   );
 }
 
+function scoreBarcode(evidence: LabelEvidence, { upcs }: Product): number {
+  return upcs.some((upc) => evidence.words.has(upc)) ? BARCODE_SCORE : 0;
+}
+
 function scoreCategory(evidence: LabelEvidence, { defaultBottle: { category } }: Product): number {
-  // Liqueurs and flavored spirits name the spirit that they are made from.
-  if (category === "other") return 0;
+  const stated = max(CATEGORY_WORDS, (word) => getProbability(evidence, word)) ?? 0;
+  // Liqueurs and flavored spirits often name the spirit that they are made from.
+  if (category === "other") return OPTIONAL_WORD_WEIGHT * CONFLICT_SCORE * stated;
   const agreement = getProbability(evidence, category);
-  const stated =
-    max(BOTTLE_CATEGORIES, (word) => (word === "other" ? 0 : getProbability(evidence, word))) ?? 0;
   return AGREEMENT_SCORE * agreement + CONFLICT_SCORE * (stated - agreement);
+}
+
+function scoreProof(evidence: LabelEvidence, { defaultBottle: { proof } }: Product): number {
+  if (evidence.proof === null || proof === null) return 0;
+  return Math.abs(evidence.proof - proof) < 1 ? AGREEMENT_SCORE : CONFLICT_SCORE;
+}
+
+function scoreAge(evidence: LabelEvidence, { ageYears }: Product): number {
+  if (evidence.ageYears === null) {
+    if (ageYears === null || evidence.bareNumbers.length === 0) return 0;
+    return evidence.bareNumbers.includes(ageYears) ? 2 * AGREEMENT_SCORE : CONFLICT_SCORE;
+  }
+  if (evidence.ageYears === ageYears) return 2 * AGREEMENT_SCORE;
+  // Some labels state an age that the product's name leaves out.
+  return ageYears === null ? CONFLICT_SCORE : 2 * CONFLICT_SCORE;
 }
 
 /** Negative when the label states an age or proof that the product does not have. */
 export function scoreAttributes(evidence: LabelEvidence, product: Product): number {
-  const { proof } = product.defaultBottle;
-  let score = 0;
-  if (evidence.proof !== null && proof !== null) {
-    score += Math.abs(evidence.proof - proof) <= PROOF_TOLERANCE ? AGREEMENT_SCORE : CONFLICT_SCORE;
-  }
-  if (evidence.ageYears !== null && evidence.ageYears !== product.ageYears) {
-    // Some labels state an age that the product's name leaves out.
-    score += product.ageYears === null ? CONFLICT_SCORE : 2 * CONFLICT_SCORE;
-  }
-  return score;
+  return scoreProof(evidence, product) + scoreAge(evidence, product);
 }
 
 export function scoreProduct(
@@ -95,14 +138,33 @@ export function scoreProduct(
   product: Product,
 ): number {
   return (
-    BASE_SCORE +
-    0.3 * Math.log(index.productsByBrand.get(product.brandKey)?.length ?? 1) +
-    (product.isFlagship ? FLAGSHIP_SCORE : 0) +
-    (product.defaultBottle.isBundled ? 0 : UNBUNDLED_SCORE) +
-    scoreBrand(index, evidence, product) +
-    scoreExpression(index, evidence, product) +
-    scorePhrases(index, evidence, product) +
+    scorePrior(index, product) +
+    scoreBrand(evidence, product) +
+    scoreExpression(evidence, product) +
+    scorePhrases(evidence, product) +
+    scoreBarcode(evidence, product) +
     scoreCategory(evidence, product) +
+    scoreAttributes(evidence, product)
+  );
+}
+
+/** The log odds that the label is not `product` but a sibling that the catalog lacks. */
+export function scoreUnlistedRelease(
+  index: CatalogIndex,
+  evidence: LabelEvidence,
+  product: Product,
+): number {
+  const unexplainedScores = [...evidence.words]
+    .filter(([word]) => index.variantWords.has(word) && !product.allWords.includes(word))
+    .map(([, { score, prominence }]) => score * prominence);
+  const hasExpression = product.expressionWords.some((word) => !BOILERPLATE_WORDS.has(word));
+  const unreadShare = hasExpression ? 1 - getExpressionCoverage(evidence, product) : 0;
+  return (
+    UNLISTED_RELEASE_SCORE +
+    UNEXPLAINED_WORD_WEIGHT * sum(sort(unexplainedScores).slice(-MAX_UNEXPLAINED_WORD_COUNT)) +
+    READ_EXPRESSION_SCORE * getExpressionCoverage(evidence, product) +
+    UNREAD_EXPRESSION_SCORE * unreadShare -
+    scoreBarcode(evidence, product) -
     scoreAttributes(evidence, product)
   );
 }

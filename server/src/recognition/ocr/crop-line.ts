@@ -1,16 +1,15 @@
-import { isVertical, type TextRegion } from "../geometry";
+import type { TextRegion } from "../geometry";
 import type { ModelInput } from "./load-model";
 import type { RgbImage } from "./rgb-image";
 
 const CROP_HEIGHT_PIXELS = 48;
 /** The model emits one frame for this many columns. */
-const FRAME_WIDTH_PIXELS = 8;
+export const FRAME_WIDTH_PIXELS = 8;
 const MIN_FRAME_COUNT = 4;
 const MAX_FRAME_COUNT = 160;
 /** Text that wraps around a bottle is foreshortened, and reads better when widened. */
-const HORIZONTAL_STRETCH = 1.2;
+const HORIZONTAL_STRETCH = 1.05;
 const MAX_SAMPLES_PER_SIDE = 3;
-const SHEAR = 0;
 
 export function getFrameCount({ length, height }: TextRegion): number {
   const width = (HORIZONTAL_STRETCH * CROP_HEIGHT_PIXELS * length) / height;
@@ -49,12 +48,9 @@ export function cropLine(image: RgbImage, region: TextRegion): ModelInput {
     const centerX = region.x + distance * cos - sag * sin;
     const centerY = region.y + distance * sin + sag * cos;
     const tangent = region.angle + Math.atan(2 * region.curvature * distance);
-    const tilt = isVertical(region) ? tangent : tangent * (1 - SHEAR);
-    const [downX, downY] = [-Math.sin(tilt), Math.cos(tilt)];
+    const [downX, downY] = [-Math.sin(tangent), Math.cos(tangent)];
     for (let row = 0; row < height * samplesPerSide; row++) {
-      const depth =
-        (((row + 0.5) / (height * samplesPerSide) - 0.5) * region.height) /
-        Math.max(0.7, Math.cos(tangent - tilt));
+      const depth = ((row + 0.5) / (height * samplesPerSide) - 0.5) * region.height;
       const pixel = Math.floor(row / samplesPerSide) * width + Math.floor(column / samplesPerSide);
       for (let plane = 0; plane < 3; plane++) {
         const index = plane * width * height + pixel;

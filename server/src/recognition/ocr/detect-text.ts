@@ -7,7 +7,7 @@ import { resizeArea, type RgbImage } from "./rgb-image";
 /** The model accepts only sides that are a multiple of this. */
 const STRIDE_PIXELS = 32;
 /** The model's memory grows with its input, so a large image runs in horizontal strips. */
-const MAX_STRIP_PIXEL_COUNT = 720_000;
+const MAX_STRIP_PIXEL_COUNT = 500_000;
 const STRIP_MARGIN_PIXELS = 16;
 /** ImageNet's channel statistics, which the model was trained with. */
 const PLANES = [

@@ -10,6 +10,9 @@ const MIN_CURVED_ELONGATION = 4;
 /** The model marks a shrunken core of each line; this is PaddleOCR's ratio for growing it back. */
 const UNCLIP_RATIO = 1.9;
 
+/** The first and last letters fade around the bottle, so the ends grow by more. */
+const END_GROWTH_RATIO = 1.5;
+
 /** Removes the component that holds `startIndex` from `mask` and returns its pixel indexes. */
 function takeComponent(mask: Uint8Array, width: number, startIndex: number): number[] {
   const indexes = [startIndex];
@@ -63,7 +66,7 @@ function fitRegion(pixels: Point[]): TextRegion {
     x: center.x - apexOffset * Math.sin(angle),
     y: center.y + apexOffset * Math.cos(angle),
     angle,
-    length: length + growth,
+    length: length + END_GROWTH_RATIO * growth,
     height: height + growth,
     curvature,
   };

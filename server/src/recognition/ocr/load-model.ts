@@ -1,4 +1,6 @@
+import { readFile } from "node:fs/promises";
 import { InferenceSession, Tensor } from "onnxruntime-node";
+import { simplifyModel } from "./simplify-model";
 
 /** Blue, green and red planes of one image, normalized for a model. */
 export interface ModelInput {
@@ -10,8 +12,9 @@ export interface ModelInput {
 export type Model = (input: ModelInput) => Promise<Float32Array>;
 
 export async function loadModel(modelPath: string): Promise<Model> {
+  const modelBytes = simplifyModel(await readFile(modelPath));
   // More threads cost more CPU per photo; throughput comes from more worker processes.
-  const session = await InferenceSession.create(modelPath, { intraOpNumThreads: 1 });
+  const session = await InferenceSession.create(modelBytes, { intraOpNumThreads: 1 });
   return async ({ planes, width, height }) => {
     const outputs = await session.run({ x: new Tensor(planes, [1, 3, height, width]) });
     const data = Object.values(outputs)[0]?.data;

@@ -1,6 +1,7 @@
 import { greatest, sort } from "d3-array";
-import { isVertical, toRegionCoordinates } from "../geometry";
+import { containsPoint, isVertical, toRegionCoordinates } from "../geometry";
 import type { MatchedLine } from "../matching/find-words";
+import { removeRereadLines } from "../matching/group-lines";
 import { parsePrices } from "./parse-price";
 
 const MIN_PRICE_CONFIDENCE = 0.75;
@@ -35,6 +36,26 @@ function isOnTag(priceLine: MatchedLine, line: MatchedLine): boolean {
   );
 }
 
+/** Joins whole dollars with the smaller cents that were detected as a line of their own. */
+function joinSplitCents(lines: MatchedLine[]): MatchedLine[] {
+  return lines.map((dollars) => {
+    if (!/^[$S]?\d{1,4}\.?$/.test(dollars.text)) return dollars;
+    const cents = lines.find((line) => {
+      const { x, y } = toRegionCoordinates(dollars, line);
+      const isAdjacent =
+        x > dollars.length / 4 && x < (dollars.length + line.length) / 2 + line.height / 2;
+      return (
+        /^\d\d$/.test(line.text) &&
+        line.height < dollars.height &&
+        isAdjacent &&
+        y < 0 &&
+        y > -dollars.height / 2
+      );
+    });
+    return cents ? { ...dollars, text: `${dollars.text}.${cents.text}` } : dollars;
+  });
+}
+
 function choosePrice(prices: PricedLine[]): number | null {
   const payablePrices = prices.filter(({ line }) => !OTHER_AMOUNT_PATTERN.test(line.text));
   const salePrice = payablePrices.find(({ line }) => SALE_PATTERN.test(line.text));
@@ -50,10 +71,12 @@ function choosePrice(prices: PricedLine[]): number | null {
 }
 
 export function findPriceTags(lines: MatchedLine[]): PriceTag[] {
-  const prices = lines
+  const prices = removeRereadLines(joinSplitCents(lines))
     .filter((line) => line.confidence >= MIN_PRICE_CONFIDENCE && !isVertical(line))
-    .flatMap((line) => parsePrices(line.text).map(({ priceCents }) => ({ line, priceCents })));
-  const textLines = lines.filter((line) => !prices.some((price) => price.line === line));
+    .flatMap((line) => parsePrices(line.text).map((priceCents) => ({ line, priceCents })));
+  const textLines = lines.filter(
+    (line) => !prices.some((price) => containsPoint(price.line, line)),
+  );
   const remainingPrices = new Set(sort(prices, ({ line }) => -line.height));
   const tags: PriceTag[] = [];
   for (const { line: priceLine } of remainingPrices) {

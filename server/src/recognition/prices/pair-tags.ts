@@ -8,32 +8,35 @@ const MAX_OFFSET_BELOW = 3;
 /** A sideways offset points to another bottle sooner than a downward one. */
 const SIDEWAYS_WEIGHT = 3;
 
-export function getTagDistance(label: Box, { priceLine }: PriceTag): number {
+function getTagDistance(label: Box, { priceLine }: PriceTag): number {
   const width = Math.max(label.right - label.left, priceLine.length);
-  const offsetX = Math.abs(priceLine.x - (label.left + label.right) / 2) / width;
-  const offsetY = (priceLine.y - label.bottom) / width;
-  const isInReach = offsetX <= MAX_OFFSET_SIDEWAYS && offsetY > 0 && offsetY <= MAX_OFFSET_BELOW;
-  return isInReach ? width * Math.hypot(SIDEWAYS_WEIGHT * offsetX, offsetY) : Infinity;
+  const offsetX = Math.abs(priceLine.x - (label.left + label.right) / 2);
+  const offsetY = priceLine.y - (label.top + label.bottom) / 2;
+  const isInReach =
+    offsetX <= MAX_OFFSET_SIDEWAYS * width && offsetY > 0 && offsetY <= MAX_OFFSET_BELOW * width;
+  return isInReach ? Math.hypot(SIDEWAYS_WEIGHT * offsetX, offsetY) : Infinity;
+}
+
+export function findNearestTag<Tag extends PriceTag>(label: Box, tags: Tag[]): Tag | null {
+  const tag = least(tags, (candidate) => getTagDistance(label, candidate));
+  return tag && getTagDistance(label, tag) < Infinity ? tag : null;
 }
 
 /** Pairs a label and a tag below it when each is the other's nearest. */
-export function pairTags<Label extends { box: Box }>(
+export function pairTags<Label extends { box: Box }, Tag extends PriceTag>(
   labels: Label[],
-  tags: PriceTag[],
-  canPair: (label: Label, tag: PriceTag) => boolean,
-): Map<Label, PriceTag> {
-  const tagsByLabel = new Map<Label, PriceTag>();
+  tags: Tag[],
+  canPair: (label: Label, tag: Tag) => boolean,
+): Map<Label, Tag> {
+  const tagsByLabel = new Map<Label, Tag>();
   for (const label of labels) {
-    const tag = least(
-      tags.filter((tag) => canPair(label, tag)),
-      (tag) => getTagDistance(label.box, tag),
+    const tag = findNearestTag(
+      label.box,
+      tags.filter((candidate) => canPair(label, candidate)),
     );
-    if (!tag || getTagDistance(label.box, tag) === Infinity) continue;
-    const nearestLabel = least(
-      labels.filter((other) => canPair(other, tag)),
-      ({ box }) => getTagDistance(box, tag),
-    );
-    if (nearestLabel === label) tagsByLabel.set(label, tag);
+    if (!tag) continue;
+    const rivals = labels.filter((rival) => canPair(rival, tag));
+    if (least(rivals, ({ box }) => getTagDistance(box, tag)) === label) tagsByLabel.set(label, tag);
   }
   return tagsByLabel;
 }

@@ -1,0 +1,33 @@
+import { containsPoint, isVertical } from "../geometry";
+import type { MatchedLine } from "./find-words";
+
+/** A label is at least this many text heights wide, however short its brand name. */
+const MIN_WIDTH_TO_HEIGHT = 3;
+// A label's extent around one of its lines, in label widths.
+const EXTENT_SIDEWAYS = 0.45;
+const EXTENT_ABOVE = 1;
+const EXTENT_BELOW = 1.5;
+
+/** Bottles stand upright, so a label's lines are stacked even where each of them slants. */
+export function groupLabelLines(anchor: MatchedLine, lines: MatchedLine[]): MatchedLine[] {
+  const minWidth = MIN_WIDTH_TO_HEIGHT * anchor.height;
+  const width = Math.max(anchor.length, minWidth);
+  return lines.filter(
+    ({ x, y }) =>
+      Math.abs(x - anchor.x) <= EXTENT_SIDEWAYS * (isVertical(anchor) ? minWidth : width) &&
+      y >= anchor.y - EXTENT_ABOVE * width &&
+      y <= anchor.y + EXTENT_BELOW * width,
+  );
+}
+
+function getQuality({ text, confidence }: MatchedLine): number {
+  return text.length * confidence ** 3;
+}
+
+/** Keeps the best reading of text that several passes have read. */
+export function removeRereadLines(lines: MatchedLine[]): MatchedLine[] {
+  return lines.filter(
+    (line) =>
+      !lines.some((other) => getQuality(other) > getQuality(line) && containsPoint(other, line)),
+  );
+}
