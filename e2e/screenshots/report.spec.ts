@@ -103,7 +103,7 @@ test("Upload queue with a rejected photo and offline", async ({ api, app, page, 
   await getButton(page, "See all").click();
   await capture("queue/offline-and-failed", { includeSmall: true });
 
-  await getButton(page, "Review").click();
+  await getButton(page, /^Queued/).click();
   await capture("review/waiting-for-connection", { includeSmall: true });
 
   await getButton(page, "Discard photo").click();

@@ -6,11 +6,17 @@ import { MODE_LABELS } from "@/lib/review/photo-modes";
 import { getPhotoUrl } from "./api-driver";
 import type { AppDriver } from "./app-driver";
 
+/** Photos that show what the "fixed" recognizer scenario returns. */
+const FIXED_SCENARIO_PHOTO_URLS: Record<PhotoMode, string> = {
+  shelf: getPhotoUrl("shelf"),
+  single: getPhotoUrl("single", { bottle: "Eagle Rare 10 Year", priceCents: "4499" }),
+};
+
 /** Presses a mode on the Report tab. The fake camera returns the photo at `photoUrl` at once. */
 export async function takePhoto(
   app: AppDriver,
   mode: PhotoMode,
-  photoUrl = getPhotoUrl(mode),
+  photoUrl = FIXED_SCENARIO_PHOTO_URLS[mode],
 ): Promise<void> {
   const modeButton = app.page.getByRole("button", { name: `${MODE_LABELS[mode]}. ` });
   await expect(modeButton).toBeVisible();

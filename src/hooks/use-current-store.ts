@@ -5,6 +5,7 @@ import type { Store } from "@/lib/api/generated";
 import { getPageItems } from "@/lib/paging";
 import { findCurrentStore } from "@/lib/review/store-choice";
 
+import { useOrigin } from "./use-origin";
 import { usePosition } from "./use-position";
 import { useNearbyStores } from "./use-stores";
 
@@ -12,7 +13,9 @@ import { useNearbyStores } from "./use-stores";
 export function useCurrentStore(): Store | null {
   const isFocused = useIsFocused();
   const { position, refreshPosition } = usePosition();
-  const { data, isPlaceholderData } = useNearbyStores(position);
+  // The origin ignores the jitter between fixes, so a known store stays named on a weak signal.
+  const origin = useOrigin();
+  const { data, isPlaceholderData } = useNearbyStores(position && origin);
 
   const handleFocus = useEffectEvent(() => void refreshPosition());
   useEffect(() => {

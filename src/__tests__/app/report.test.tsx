@@ -23,11 +23,21 @@ test("links to the store that the user is in", async () => {
   expect(getPathname()).toBe(`/stores/${OAK_STREET.id}`);
 });
 
+test("keeps naming the store when the signal drops and the fix drifts", async () => {
+  const { device } = await renderReportTab();
+  await screen.findByText("You're at Oak Street Spirits");
+
+  act(() => device.update({ isOnline: false, position: { ...DEFAULT_POSITION, lat: 38.2528 } }));
+  await advanceTime(100);
+
+  expect(screen.getByText("You're at Oak Street Spirits")).toBeOnTheScreen();
+});
+
 test("names no store from 200 m away", async () => {
   await renderReportTab({ stores: [createStore({ distanceMeters: 200 })] });
   await advanceTime(100);
 
-  expect(screen.getByText("Take the photo while you're in the store")).toBeOnTheScreen();
+  expect(screen.getByText("Take the photo in the store")).toBeOnTheScreen();
 });
 
 test("opens Review while the photo is still being read", async () => {
@@ -83,6 +93,15 @@ describe("permissions", () => {
     await takePhoto();
 
     expect(screen.getByText("Turn on the camera to report")).toBeOnTheScreen();
+  });
+
+  test("the prompt can be repeated where the device allows it", async () => {
+    const { adapters } = await renderReportTab({ device: { cameraPermission: "denied" } });
+    jest.spyOn(adapters.camera, "requestPermission").mockResolvedValue("granted");
+
+    await pressButton("Allow");
+
+    expect(await screen.findByText("Single bottle")).toBeOnTheScreen();
   });
 
   test("a denied camera links to Settings", async () => {

@@ -55,6 +55,15 @@ test("closes with thanks after a report", async () => {
   expect(device.getState().toasts).toEqual(["Thanks! You earned 15 points."]);
 });
 
+test("celebrates the points that a report earned", async () => {
+  const { user } = await renderReview();
+  fakeApi.respond("GET /me", { ...user, points: 15 });
+
+  await pressButton("Submit 1 sighting");
+
+  expect(await screen.findByText("+15", { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 test("cannot be submitted again while the request is pending", async () => {
   await renderReview();
   fakeApi.stall("POST /reports");

@@ -47,7 +47,7 @@ export async function renderReportTab({
         fakeApi.respond(`GET /photos/${id}`, { ...analysis, id, mode }),
       ),
   );
-  return app;
+  return { ...app, user };
 }
 
 export async function takePhoto(modeLabel: "Shelf" | "Single bottle" = "Shelf") {

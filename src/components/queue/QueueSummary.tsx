@@ -3,17 +3,15 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { CardList } from "@/components/CardList";
 import { SectionHeader } from "@/components/SectionHeader";
-import { useUploadQueue } from "@/contexts/upload-queue-context";
+import type { QueueItem } from "@/lib/upload-queue/queue-item";
 import { DiscardDialog } from "./DiscardDialog";
 import { QueueRow } from "./QueueRow";
 
 const MAX_ROW_COUNT = 3;
 
-/** The newest photos in the queue. Renders nothing while it is empty. */
-export function QueueSummary(): ReactNode {
-  const { items } = useUploadQueue();
+/** The newest photos in the queue. */
+export function QueueSummary({ items }: { items: QueueItem[] }): ReactNode {
   const [discardedPhotoId, setDiscardedPhotoId] = useState<string | null>(null);
-  if (items.length === 0) return null;
 
   const label = items.length > MAX_ROW_COUNT ? `See all ${items.length}` : "See all";
   return (

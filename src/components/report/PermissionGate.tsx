@@ -1,48 +1,61 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { Card } from "@/components/Card";
+import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
+import type { IconName } from "@/components/Icon";
 import { useCameraPermission, useLocationPermission } from "@/hooks/use-permissions";
 
-const EXPLANATIONS = {
-  location: {
-    icon: "map-marker-off-outline",
-    title: "Turn on location to report",
-    message:
-      "Every sighting comes from a hunter at the shelf, so we check that you're at the store.",
-  },
-  preciseLocation: {
-    icon: "crosshairs-question",
-    title: "Turn on precise location",
-    message: "An approximate location can be a mile off, so we can't tell which store you're in.",
-  },
-  camera: {
-    icon: "camera-off-outline",
-    title: "Turn on the camera to report",
-    message: "You take one photo, and we read the labels and the price tags.",
-  },
-} as const;
+interface PermissionRequestProps {
+  permission: ReturnType<typeof useLocationPermission>;
+  icon: IconName;
+  title: string;
+  message: string;
+}
+
+function PermissionRequest({ permission, ...explanation }: PermissionRequestProps): ReactNode {
+  const canPrompt = permission.status === "denied";
+  const promptAction = { label: "Allow", onPress: () => void permission.request() };
+  const settingsAction = { label: "Open Settings", onPress: () => void permission.openSettings() };
+  return (
+    <EmptyState {...explanation} tone="aging" action={canPrompt ? promptAction : settingsAction}>
+      {canPrompt && <Button variant="text" {...settingsAction} />}
+    </EmptyState>
+  );
+}
 
 /** Replaces its children with a settings link while a permission that reports need is refused. */
 export function PermissionGate({ children }: PropsWithChildren): ReactNode {
   const location = useLocationPermission();
   const camera = useCameraPermission();
 
-  function findMissingPermission(): keyof typeof EXPLANATIONS | null {
-    if (location.status === "denied" || location.status === "blocked") return "location";
-    if (location.status === "approximate") return "preciseLocation";
-    if (camera.status === "denied" || camera.status === "blocked") return "camera";
-    return null;
-  }
-
-  const missingPermission = findMissingPermission();
-  if (!missingPermission) return children;
-  return (
-    <Card>
-      <EmptyState
-        {...EXPLANATIONS[missingPermission]}
-        tone="aging"
-        action={{ label: "Open Settings", onPress: () => void location.openSettings() }}
+  if (location.status === "denied" || location.status === "blocked") {
+    return (
+      <PermissionRequest
+        permission={location}
+        icon="map-marker-off-outline"
+        title="Turn on location to report"
+        message="Every sighting comes from a hunter at the shelf, so we check that you're at the store."
       />
-    </Card>
-  );
+    );
+  }
+  if (location.status === "approximate") {
+    return (
+      <PermissionRequest
+        permission={location}
+        icon="crosshairs-question"
+        title="Turn on precise location"
+        message="An approximate location can be a mile off, so we can't tell which store you're in."
+      />
+    );
+  }
+  if (camera.status === "denied" || camera.status === "blocked") {
+    return (
+      <PermissionRequest
+        permission={camera}
+        icon="camera-off-outline"
+        title="Turn on the camera to report"
+        message="You take one photo, and we read the labels and the price tags."
+      />
+    );
+  }
+  return children;
 }

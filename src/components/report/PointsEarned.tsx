@@ -7,6 +7,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Circle } from "@/components/Circle";
 import { Text } from "@/components/Text";
 import { useMe } from "@/hooks/use-me";
@@ -17,6 +18,7 @@ const DURATION_MS = 2000;
 const KEYFRAMES = [0, 0.1, 0.16, 0.82, 1];
 
 function Medal({ points }: { points: number }): ReactNode {
+  const insets = useSafeAreaInsets();
   const progress = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: interpolate(progress.get(), KEYFRAMES, [0, 1, 1, 1, 0]),
@@ -30,7 +32,7 @@ function Medal({ points }: { points: number }): ReactNode {
   }, [progress]);
 
   return (
-    <Animated.View aria-hidden style={[styles.medal, animatedStyle]}>
+    <Animated.View aria-hidden style={[styles.medal, { marginTop: insets.top }, animatedStyle]}>
       <Circle size={120} backgroundColor={brand.amber}>
         <Text variant="displaySmall" color="onAccent" allowFontScaling={false}>
           +{points}
@@ -54,7 +56,7 @@ export function PointsEarned(): ReactNode {
 const styles = StyleSheet.create({
   medal: {
     position: "absolute",
-    top: "22%",
+    top: 96,
     alignSelf: "center",
     pointerEvents: "none",
     borderWidth: 4,

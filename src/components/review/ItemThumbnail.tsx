@@ -12,7 +12,7 @@ import { MarkedPhoto } from "./MarkedPhoto";
 import { CROP_SIZE, PhotoCrop } from "./PhotoCrop";
 
 /** Leaves enough room around a label to show the price tag under it. */
-const CLOSE_UP_FRAME = { aspectRatio: 3 / 5, boxWidthRatio: 0.35 };
+const CLOSE_UP_FRAME = { aspectRatio: 3 / 5, boxWidthRatio: 0.25 };
 
 interface ItemThumbnailProps {
   photo: QueueItem;

@@ -10,10 +10,11 @@ import { spacing } from "@/theme/tokens";
 
 interface NewStoreCardProps {
   name: string;
+  onStartTyping: () => void;
   onAdd: (name: string) => void;
 }
 
-export function NewStoreCard({ name, onAdd }: NewStoreCardProps): ReactNode {
+export function NewStoreCard({ name, onStartTyping, onAdd }: NewStoreCardProps): ReactNode {
   const issueCode = zStoreName.safeParse(name).error?.issues[0]?.code;
   const hasName = issueCode !== "too_small";
 
@@ -26,6 +27,7 @@ export function NewStoreCard({ name, onAdd }: NewStoreCardProps): ReactNode {
             ? "The spot where you took the photo becomes public. Add only a real store, never a home."
             : "Type its name above, and we'll add it."
         }
+        onPress={hasName ? undefined : onStartTyping}
         leading={<IconCircle icon="store-plus-outline" tone="accent" />}
       />
       {hasName && (

@@ -65,6 +65,7 @@ export function ReviewForm({ photo }: { photo: QueueItem }): ReactNode {
       title={hasItems ? `Review ${formatCount(items.length, "bottle")}` : "Review"}
       backIcon="close"
       actions={
+        !photo.failure &&
         items.length < MAX_ITEM_COUNTS[photo.mode] && (
           <Button
             label="Add"

@@ -71,11 +71,7 @@ export function StoreCard({ position, choice, error, onChange }: StoreCardProps)
       <Card isPadded={false} style={needsAttention && MARKED_CARD_STYLE}>
         {choice?.kind === "listed" && <StoreRow store={choice.store} {...rowProps} />}
         {choice?.kind === "typed" && (
-          <ListRow
-            title={choice.name}
-            subtitle="New store · This spot becomes public"
-            {...rowProps}
-          />
+          <ListRow title={choice.name} subtitle="This spot becomes public." {...rowProps} />
         )}
         {!choice && (
           <ListRow

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { useRef, useState, type ReactNode } from "react";
+import { StyleSheet, View, type TextInput } from "react-native";
 import type { Position } from "@/adapters/location";
 import { CardList } from "@/components/CardList";
 import { DetailHeader } from "@/components/DetailHeader";
@@ -34,9 +34,11 @@ interface StoreSearchProps {
 }
 
 function StoreSearch({ position, initialText, onSelect, onDismiss }: StoreSearchProps): ReactNode {
+  const fieldRef = useRef<TextInput>(null);
   const [text, setText] = useState(initialText);
   const query = useNearbyStores(position, useDebouncedValue(text));
   const stores = getPageItems(query.data);
+  const closeStores = stores.filter(isAtStore);
   const distantStores = stores.filter((store) => !isAtStore(store));
 
   function renderGroup(label: string, tone: Tone, groupStores: Store[]): ReactNode {
@@ -67,6 +69,8 @@ function StoreSearch({ position, initialText, onSelect, onDismiss }: StoreSearch
           <DetailHeader title={TITLE} backIcon="close" onBack={onDismiss} />
           <View style={styles.field}>
             <SearchField
+              ref={fieldRef}
+              autoFocus={closeStores.length === 0}
               accessibilityLabel="Store name"
               placeholder="Type the store's name"
               value={text}
@@ -87,9 +91,13 @@ function StoreSearch({ position, initialText, onSelect, onDismiss }: StoreSearch
           action={{ label: "Retry", onPress: () => void query.refetch() }}
         />
       )}
-      {renderGroup("Where you took the photo", "info", stores.filter(isAtStore))}
+      {renderGroup("Where you took the photo", "info", closeStores)}
       {isPrecisePosition(position) ? (
-        <NewStoreCard name={text.trim()} onAdd={(name) => onSelect({ kind: "typed", name })} />
+        <NewStoreCard
+          onStartTyping={() => fieldRef.current?.focus()}
+          name={text.trim()}
+          onAdd={(name) => onSelect({ kind: "typed", name })}
+        />
       ) : (
         <Notice
           icon="crosshairs-question"

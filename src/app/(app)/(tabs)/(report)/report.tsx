@@ -6,10 +6,12 @@ import { ModeCards } from "@/components/report/ModeCards";
 import { PermissionGate } from "@/components/report/PermissionGate";
 import { PointsEarned } from "@/components/report/PointsEarned";
 import { PositionNotice } from "@/components/report/PositionNotice";
+import { ReportTips } from "@/components/report/ReportTips";
 import { SuggestedBottleCard } from "@/components/report/SuggestedBottleCard";
 import { Screen } from "@/components/Screen";
 import { TabHeader } from "@/components/TabHeader";
 import { useAdapters } from "@/contexts/adapters-context";
+import { useUploadQueue } from "@/contexts/upload-queue-context";
 import { useCurrentStore } from "@/hooks/use-current-store";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useTakePhoto } from "@/hooks/use-take-photo";
@@ -18,6 +20,7 @@ export default function ReportScreen(): ReactNode {
   const { bottleId: suggestedBottleId = null } = useLocalSearchParams<{ bottleId?: string }>();
   const { connectivity, toast } = useAdapters();
   const isOnline = useIsOnline();
+  const { items } = useUploadQueue();
   const store = useCurrentStore();
   const capture = useTakePhoto();
 
@@ -40,9 +43,7 @@ export default function ReportScreen(): ReactNode {
         header={
           <TabHeader
             title="Report a find"
-            subtitle={
-              store ? `You're at ${store.name}` : "Take the photo while you're in the store"
-            }
+            subtitle={store ? `You're at ${store.name}` : "Take the photo in the store"}
             subtitleIcon="store-marker-outline"
             onSubtitlePress={store ? () => router.push(`/stores/${store.id}`) : undefined}
           />
@@ -67,7 +68,7 @@ export default function ReportScreen(): ReactNode {
             }
           />
         </PermissionGate>
-        <QueueSummary />
+        {items.length > 0 ? <QueueSummary items={items} /> : <ReportTips />}
       </Screen>
       <PointsEarned />
     </>
