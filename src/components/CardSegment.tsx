@@ -21,7 +21,11 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
 }
 
 const styles = StyleSheet.create({
-  segment: { borderWidth: 1, borderTopWidth: 0, overflow: "hidden" },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  segment: { borderWidth: 1, borderBottomWidth: 0, overflow: "hidden" },
+  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
 });

@@ -1,7 +1,6 @@
 import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
 import { useAdapters } from "@/contexts/adapters-context";
 import { useApiClient } from "@/contexts/auth-context";
-import { hasErrorCode } from "@/lib/api/api-error";
 import {
   createConfirmation,
   type ConfirmationKind,
@@ -51,13 +50,11 @@ export function useConfirmSighting(): UseMutationResult<
     onSuccess: ({ sighting }) => {
       playSuccessHaptic();
       updateCachedSighting(queryClient, sighting);
+    },
+    // A failure can mean that the sighting has changed, or that only the response was lost.
+    onSettled: () => {
       // A checklist sends several at once, and one refetch covers them all.
       if (queryClient.isMutating({ mutationKey: CONFIRMATIONS_MUTATION_KEY }) === 1) {
-        void invalidateServerQueries(queryClient);
-      }
-    },
-    onError: (error) => {
-      if (hasErrorCode(error, "already_confirmed", "sighting_gone", "sighting_not_found")) {
         void invalidateServerQueries(queryClient);
       }
     },

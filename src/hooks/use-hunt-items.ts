@@ -17,6 +17,7 @@ import {
   type CreateHuntItemData,
   type HuntItem,
   type HuntItemPage,
+  type OwnHuntItem,
   type UpdateHuntItemData,
 } from "@/lib/api/generated";
 import { findHuntItem, replaceHuntItem } from "@/lib/hunt-list";
@@ -27,6 +28,8 @@ import { useNotificationPrompt } from "./use-permissions";
 
 /** The key omits the origin, so that the list stays available when the user moves on a weak signal. */
 export const HUNT_ITEMS_QUERY_KEY = ["hunt-items"] as const;
+
+const BOTTLE_DETAIL_QUERIES = { queryKey: [...BOTTLES_QUERY_KEY, "detail"] };
 
 const PAGE_SIZE = 100;
 
@@ -63,29 +66,47 @@ function setCachedItem(queryClient: QueryClient, id: string, item: HuntItem | nu
     // A local change does not make the sightings newer, and the offline banner shows their age.
     { updatedAt: queryClient.getQueryState(HUNT_ITEMS_QUERY_KEY)?.dataUpdatedAt },
   );
-  queryClient.setQueriesData<BottleDetail>(
-    { queryKey: [...BOTTLES_QUERY_KEY, "detail"] },
-    (bottle) =>
-      bottle && (bottle.id === item?.bottleId || bottle.huntItem?.id === id)
-        ? { ...bottle, huntItem: item }
-        : undefined,
+}
+
+function setCachedBottleItem(
+  queryClient: QueryClient,
+  bottleId: string,
+  huntItem: OwnHuntItem | null,
+): void {
+  queryClient.setQueriesData<BottleDetail>(BOTTLE_DETAIL_QUERIES, (bottle) =>
+    bottle?.id === bottleId ? { ...bottle, huntItem } : undefined,
   );
 }
 
-/** Changes the cached item ahead of the server, and returns the function that reverts it. */
+/**
+ * Changes the item in the cached list and bottle ahead of the server, and returns the function
+ * that reverts it. Null `changes` remove the item.
+ */
 async function applyOptimisticChange(
   queryClient: QueryClient,
   id: string,
-  changeItem: (item: HuntItem) => HuntItem | null,
-): Promise<(() => void) | undefined> {
+  changes: HuntItemUpdate["changes"] | null,
+): Promise<() => void> {
   await queryClient.cancelQueries({ queryKey: HUNT_ITEMS_QUERY_KEY });
+  await queryClient.cancelQueries(BOTTLE_DETAIL_QUERIES);
   const item = findHuntItem(
     queryClient.getQueryData<HuntList>(HUNT_ITEMS_QUERY_KEY)?.pages ?? [],
     id,
   );
-  if (!item) return undefined;
-  setCachedItem(queryClient, id, changeItem(item));
-  return () => setCachedItem(queryClient, id, item);
+  const bottle = queryClient
+    .getQueriesData<BottleDetail>(BOTTLE_DETAIL_QUERIES)
+    .map(([, data]) => data)
+    .find((data) => data?.huntItem?.id === id);
+
+  function writeChanges(fields: typeof changes): void {
+    if (item) setCachedItem(queryClient, id, fields && { ...item, ...fields });
+    if (bottle?.huntItem) {
+      setCachedBottleItem(queryClient, bottle.id, fields && { ...bottle.huntItem, ...fields });
+    }
+  }
+
+  writeChanges(changes);
+  return () => writeChanges({});
 }
 
 /** Waits for the last pending write, because an earlier refetch would undo optimistic changes. */
@@ -103,6 +124,7 @@ export function useAddHuntItem(): UseMutationResult<HuntItem, Error, CreateHuntI
     mutationFn: async (body) => (await createHuntItem({ client, body })).data,
     onSuccess: (item) => {
       setCachedItem(queryClient, item.id, item);
+      setCachedBottleItem(queryClient, item.bottleId, item);
       promptForNotifications();
     },
     onSettled: () => invalidateAffectedQueries(queryClient),
@@ -116,8 +138,7 @@ export function useUpdateHuntItem(): UseMutationResult<HuntItem, Error, HuntItem
     ...MUTATION_OPTIONS,
     mutationFn: async ({ id, changes }: HuntItemUpdate) =>
       (await updateHuntItem({ client, path: { id }, body: changes })).data,
-    onMutate: ({ id, changes }) =>
-      applyOptimisticChange(queryClient, id, (item) => ({ ...item, ...changes })),
+    onMutate: ({ id, changes }) => applyOptimisticChange(queryClient, id, changes),
     onError: (_error, _update, revertChange) => revertChange?.(),
     onSettled: () => invalidateAffectedQueries(queryClient),
   });
@@ -129,7 +150,7 @@ export function useDeleteHuntItem(): UseMutationResult<unknown, Error, string> {
   return useMutation({
     ...MUTATION_OPTIONS,
     mutationFn: (id: string) => deleteHuntItem({ client, path: { id } }),
-    onMutate: (id) => applyOptimisticChange(queryClient, id, () => null),
+    onMutate: (id) => applyOptimisticChange(queryClient, id, null),
     onError: (_error, _id, revertChange) => revertChange?.(),
     onSettled: () => invalidateAffectedQueries(queryClient),
   });

@@ -1,16 +1,17 @@
 import { useState } from "react";
 import { useAdapters } from "@/contexts/adapters-context";
+import { hasErrorCode } from "@/lib/api/api-error";
 import type { ConfirmationKind, Sighting } from "@/lib/api/generated";
 import { getPageItems } from "@/lib/paging";
 import { getThankYouMessage } from "@/lib/upload-queue/thank-you-message";
 import { useConfirmSighting } from "./use-confirmations";
 import { useStoreSightings, type SightingsQuery } from "./use-sightings";
 
-export interface ChecklistAnswer {
-  kind: ConfirmationKind;
-  /** Null while the confirmation is pending. */
-  pointsEarned: number | null;
-}
+export type ChecklistAnswer =
+  | { status: "pending"; kind: ConfirmationKind }
+  | { status: "saved"; kind: ConfirmationKind; pointsEarned: number }
+  /** The server accepts no answer, for example because it saved one whose response was lost. */
+  | { status: "closed" };
 
 interface StoreChecklist {
   query: SightingsQuery;
@@ -44,14 +45,20 @@ export function useStoreChecklist(storeId: string): StoreChecklist {
 
   async function submitAnswer(sightingId: string, kind: ConfirmationKind): Promise<void> {
     setFrozenSightings(sightings);
-    setAnswer(sightingId, { kind, pointsEarned: null });
+    setAnswer(sightingId, { status: "pending", kind });
     await confirmSighting({ sightingId, kind }).then(
       (result) => {
-        setAnswer(sightingId, { kind, pointsEarned: result.pointsEarned });
+        setAnswer(sightingId, { status: "saved", kind, pointsEarned: result.pointsEarned });
         if (result.isDailyCapReached) toast.show(getThankYouMessage([result]));
       },
       (error: Error) => {
-        setAnswer(sightingId, undefined);
+        const isClosed = hasErrorCode(
+          error,
+          "already_confirmed",
+          "sighting_gone",
+          "sighting_not_found",
+        );
+        setAnswer(sightingId, isClosed ? { status: "closed" } : undefined);
         toast.show(error.message);
       },
     );

@@ -7,7 +7,8 @@ import { Notice } from "@/components/Notice";
 import { useAdapters } from "@/contexts/adapters-context";
 import { useConfirmSighting } from "@/hooks/use-confirmations";
 import { useNow } from "@/hooks/use-now";
-import type { ConfirmationKind, Sighting } from "@/lib/api/generated";
+import { usePosition } from "@/hooks/use-position";
+import type { ConfirmationKind, PointAward, Sighting } from "@/lib/api/generated";
 import { PositionError } from "@/lib/position-error";
 import { getThankYouMessage } from "@/lib/upload-queue/thank-you-message";
 import { MOTION_DURATION_MS } from "@/theme/tokens";
@@ -17,6 +18,7 @@ export function StillThereCard({ sighting }: { sighting: Sighting }): ReactNode 
   const { id: sightingId, nextConfirmationAt } = sighting;
   const { settings, toast } = useAdapters();
   const { mutate: confirmSighting, isPending, variables, error } = useConfirmSighting();
+  const { refreshPosition } = usePosition();
   const now = useNow();
 
   if (nextConfirmationAt !== null && new Date(nextConfirmationAt) > now) {
@@ -34,15 +36,17 @@ export function StillThereCard({ sighting }: { sighting: Sighting }): ReactNode 
     );
   }
 
+  function handleSuccess(award: PointAward): void {
+    toast.show(getThankYouMessage([award]));
+    // The distances on screen may date from before the user reached the store.
+    void refreshPosition();
+  }
+
   function getButtonProps(kind: ConfirmationKind): Omit<ComponentProps<typeof Button>, "label"> {
     return {
       isLoading: isPending && variables.kind === kind,
       isDisabled: isPending && variables.kind !== kind,
-      onPress: () =>
-        confirmSighting(
-          { sightingId, kind },
-          { onSuccess: (result) => toast.show(getThankYouMessage([result])) },
-        ),
+      onPress: () => confirmSighting({ sightingId, kind }, { onSuccess: handleSuccess }),
     };
   }
 

@@ -30,7 +30,7 @@ interface ChecklistRowProps {
 }
 
 function AnswerControls({ sighting, answer, onAnswer }: ChecklistRowProps): ReactNode {
-  if (answer && answer.pointsEarned !== null) {
+  if (answer?.status === "saved") {
     return (
       <Animated.View entering={ZoomIn.duration(MOTION_DURATION_MS)} style={styles.result}>
         <Pill {...ANSWER_STYLES[answer.kind]} />
@@ -43,7 +43,9 @@ function AnswerControls({ sighting, answer, onAnswer }: ChecklistRowProps): Reac
     );
   }
   if (sighting.isOwn) return <Pill tone="info" label="Your report" />;
-  if (sighting.nextConfirmationAt) return <Pill tone="stale" icon="check" label="Checked" />;
+  if (sighting.nextConfirmationAt || answer?.status === "closed") {
+    return <Pill tone="stale" icon="check" label="Checked" />;
+  }
 
   function renderButton(kind: ConfirmationKind, accessibilityLabel: string): ReactNode {
     return (

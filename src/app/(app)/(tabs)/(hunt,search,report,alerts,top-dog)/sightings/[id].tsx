@@ -6,11 +6,13 @@ import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { QueryView } from "@/components/QueryView";
+import { RetryNotice } from "@/components/RetryNotice";
 import { Screen } from "@/components/Screen";
 import { FlagSheet } from "@/components/sighting/FlagSheet";
 import { SightingContent } from "@/components/sighting/SightingContent";
 import { SightingSkeleton } from "@/components/sighting/SightingSkeleton";
 import { useMarkAlertReadOnFocus } from "@/hooks/use-alerts";
+import { useIsOnline } from "@/hooks/use-is-online";
 import { useSighting } from "@/hooks/use-sightings";
 import type { SightingDetail } from "@/lib/api/generated";
 
@@ -29,6 +31,7 @@ function renderSighting(sighting: SightingDetail | null): ReactNode {
 
 export default function SightingScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const isOnline = useIsOnline();
   const query = useSighting(id);
   const sighting = query.data;
   const successorId = sighting?.id === id ? undefined : sighting?.id;
@@ -52,6 +55,12 @@ export default function SightingScreen(): ReactNode {
         refresh={query.refetch}
       >
         {sighting && <OfflineBanner updatedAtMs={query.dataUpdatedAt} />}
+        {sighting && isOnline && query.isError && (
+          <RetryNotice
+            message="Couldn't refresh this sighting."
+            onRetry={() => void query.refetch()}
+          />
+        )}
         {successorId !== undefined && (
           <Notice tone="info" icon="update" message="Spotted again. This is the newest report." />
         )}
