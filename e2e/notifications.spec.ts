@@ -46,7 +46,7 @@ test("tapping a notification opens its sighting", async ({ api, app }) => {
   await getNotificationBanner(app.page).click();
 
   await expect(app.page).toHaveURL(/\/sightings\//);
-  await expect(app.page.getByRole("heading", { name: rareBottle.name })).toBeVisible();
+  await expect(app.page.getByRole("link", { name: rareBottle.name })).toBeVisible();
 });
 
 test("a notification that launches the app opens its sighting above the Alerts tab", async ({
@@ -57,7 +57,7 @@ test("a notification that launches the app opens its sighting above the Alerts t
   const tappedSightingId = await api.createSighting({ bottleId: bottle.id });
 
   await app.open({ user: await api.createUser(), device: { tappedSightingId } });
-  await expect(app.page.getByRole("heading", { name: bottle.name })).toBeVisible();
+  await expect(app.page.getByRole("link", { name: bottle.name })).toBeVisible();
   await app.page.getByRole("button", { name: "Back" }).click();
 
   await expect(app.page).toHaveURL(/\/alerts/);
