@@ -8,7 +8,6 @@ import type { User } from "@/lib/api/generated";
 import { CATEGORY_OPTIONS } from "@/lib/bottle-facts";
 import { FEED_TYPE_OPTIONS, type FeedFilter } from "@/lib/feed";
 import { formatRadius, formatShortPrice } from "@/lib/format";
-import { spacing } from "@/theme/tokens";
 
 type FieldOptions<Name extends keyof FeedFilter> = SingleChoiceProps<FeedFilter[Name]>["options"];
 

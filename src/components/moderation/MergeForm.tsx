@@ -5,7 +5,6 @@ import { ErrorNotice } from "@/components/ErrorNotice";
 import { GroupLabel } from "@/components/GroupLabel";
 import { Text } from "@/components/Text";
 import type { Bottle } from "@/lib/api/generated";
-import { spacing } from "@/theme/tokens";
 import { MergePreview } from "./MergePreview";
 import { MergeSlot } from "./MergeSlot";
 import { MergeSuggestions } from "./MergeSuggestions";
