@@ -27,7 +27,7 @@ export interface LabelEvidence {
   /** From 0 to 1. */
   legibility: number;
   ageYears: number | null;
-  /** Numbers that stand alone on a line, as many labels print the age. */
+  /** Numbers that end a line of words or stand alone, as many labels print the age. */
   bareNumbers: number[];
   proof: number | null;
   sizeMl: number | null;
@@ -56,7 +56,7 @@ export function collectEvidence(index: CatalogIndex, lines: MatchedLine[]): Labe
     words,
     legibility: Math.min(1, characterCount / FULLY_LEGIBLE_CHARACTER_COUNT),
     ageYears: parseAge(text),
-    bareNumbers: text.match(/^[12]\d$/gm)?.map(Number) ?? [],
+    bareNumbers: text.match(/(?<=^[a-z' ]*)[12]\d$/gim)?.map(Number) ?? [],
     proof: parseProof(text),
     sizeMl: extractSize(text).sizeMl,
   };

@@ -3,7 +3,7 @@ import { tokenizeName } from "../../catalog/normalize-name";
 import { STANDARD_SPELLINGS } from "../../catalog/vocabulary";
 import type { TextRegion } from "../geometry";
 import type { TextLine } from "../ocr/ocr-engine";
-import { alignTerm, scoreFrames, type Alignment } from "./align-term";
+import { alignTerm, scoreFrames, type Alignment, type FrameScores } from "./align-term";
 import { NUMBERS_BY_WORD } from "./label-vocabulary";
 import { correctDigits } from "./parse-attributes";
 import { findSimilarTerms, type TermIndex } from "./term-index";
@@ -73,34 +73,39 @@ function listExactWords(text: string): string[] {
   return [...(text.match(PLAIN_NUMBER_PATTERN) ?? []), ...tokenizeName(spellings.join(" "))];
 }
 
-export function findWords(index: TermIndex, line: TextLine): MatchedLine {
-  const text = correctDigits(line.hasRaisedCents ? line.text.replace(/\d\d$/, ".$&") : line.text);
-  const frameScores = scoreFrames(line);
-  const matches = findSimilarTerms(index, tokenizeName(text))
+function findTermMatches(index: TermIndex, frameScores: FrameScores, text: string): TermMatch[] {
+  return findSimilarTerms(index, tokenizeName(text))
     .map((term) => {
       const { score, startFrame, endFrame } = alignTerm(frameScores, term.text);
       const prior = TERM_PRIOR + Math.log(term.frequency);
       return { words: term.words, score: score + prior, startFrame, endFrame };
     })
     .filter((match) => match.score > MIN_TERM_SCORE);
+}
+
+export function findWords(index: TermIndex, line: TextLine): MatchedLine {
+  const text = correctDigits(line.hasRaisedCents ? line.text.replace(/\d\d$/, ".$&") : line.text);
+  const frameScores = scoreFrames(line);
+  const scoreText = (termText: string): number => alignTerm(frameScores, termText).score;
+  const matches = findTermMatches(index, frameScores, text);
 
   const probabilityByWord = new Map<string, number>();
+  const getProbability = (word: string): number => probabilityByWord.get(word) ?? 0;
   const addProbability = (word: string, probability: number): void => {
-    probabilityByWord.set(word, Math.min(1, (probabilityByWord.get(word) ?? 0) + probability));
+    probabilityByWord.set(word, Math.min(1, getProbability(word) + probability));
   };
   for (const [{ words }, posterior] of computePosteriors(matches)) {
     if (posterior < MIN_WORD_PROBABILITY) continue;
-    const visibleWords = words.filter(
-      (word) => alignTerm(frameScores, word).score > MIN_VISIBLE_WORD_SCORE,
-    );
     const weight = words.length === 1 && isSentence(text) ? SENTENCE_WORD_WEIGHT : 1;
-    for (const word of visibleWords) addProbability(word, weight * posterior);
+    for (const word of new Set(words)) {
+      if (scoreText(word) > MIN_VISIBLE_WORD_SCORE) addProbability(word, weight * posterior);
+    }
   }
-  for (const { words } of matches.filter((match) => match.words.length === 2 && match.score > 0)) {
-    addProbability(
-      words.join(" "),
-      Math.min(...words.map((word) => probabilityByWord.get(word) ?? 0)),
-    );
+  for (const { words } of matches) {
+    const probability = Math.min(...words.map(getProbability));
+    if (words.length !== 2 || probability === 0) continue;
+    const hasBothWords = scoreText(words.join("")) > Math.max(...words.map(scoreText));
+    if (hasBothWords) addProbability(words.join(" "), probability);
   }
   for (const word of new Set(listExactWords(text))) addProbability(word, line.confidence ** 2);
   return { ...line, text, probabilityByWord };

@@ -4,9 +4,8 @@ import type { MatchedLine } from "./find-words";
 /** A label is at least this many text heights wide, however short its brand name. */
 const MIN_WIDTH_TO_HEIGHT = 3;
 // A label's extent around one of its lines, in label widths.
-const EXTENT_SIDEWAYS = 0.45;
-const EXTENT_ABOVE = 1;
-const EXTENT_BELOW = 1.5;
+const EXTENT_SIDEWAYS = 0.5;
+const EXTENT_VERTICAL = 1.6;
 
 /** Bottles stand upright, so a label's lines are stacked even where each of them slants. */
 export function groupLabelLines(anchor: MatchedLine, lines: MatchedLine[]): MatchedLine[] {
@@ -15,8 +14,7 @@ export function groupLabelLines(anchor: MatchedLine, lines: MatchedLine[]): Matc
   return lines.filter(
     ({ x, y }) =>
       Math.abs(x - anchor.x) <= EXTENT_SIDEWAYS * (isVertical(anchor) ? minWidth : width) &&
-      y >= anchor.y - EXTENT_ABOVE * width &&
-      y <= anchor.y + EXTENT_BELOW * width,
+      Math.abs(y - anchor.y) <= EXTENT_VERTICAL * width,
   );
 }
 

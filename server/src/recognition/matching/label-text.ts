@@ -1,12 +1,13 @@
 import { max, sort, sum } from "d3-array";
 import { normalizeName } from "../../catalog/normalize-name";
+import { SPIRIT_WORDS } from "../../catalog/vocabulary";
 import { isLegible } from "./collect-evidence";
 import type { MatchedLine } from "./find-words";
 import { removeRereadLines } from "./group-lines";
 import { BOILERPLATE_WORDS } from "./label-vocabulary";
 
-const MAX_TITLE_LINE_COUNT = 3;
-const MIN_TITLE_HEIGHT_RATIO = 0.45;
+const MAX_NAME_LINE_COUNT = 3;
+const MIN_NAME_HEIGHT_RATIO = 0.35;
 const MIN_MAIN_TITLE_HEIGHT_RATIO = 0.75;
 const MIN_TITLE_CONFIDENCE = 0.88;
 const MIN_TITLE_LETTER_COUNT = 3.5;
@@ -31,21 +32,32 @@ export function hasOtherTitle(lines: MatchedLine[], knownWords: string[]): boole
   return titleLines.some((line) => line.height >= minHeight && isTitleLine(line, knownWords));
 }
 
-/** Joins a label's largest lines in title case, as a name that a user would type. */
-export function formatLabelText(labelLines: MatchedLine[]): string {
-  const lines = removeRereadLines(labelLines);
-  const readableLines = lines.some(isLegible) ? lines.filter(isLegible) : lines;
-  const minHeight = MIN_TITLE_HEIGHT_RATIO * (max(readableLines, (line) => line.height) ?? 0);
-  const linesByText = new Map(
-    sort(readableLines, (line) => line.height).map((line) => [normalizeName(line.text), line]),
-  );
-  const titleLines = sort(linesByText.values(), (line) => -line.height)
-    .filter((line) => line.height >= minHeight && line.text.length > 1)
-    .slice(0, MAX_TITLE_LINE_COUNT);
-  return sort(titleLines, (line) => line.y)
-    .map((line) => line.text.replace(/^\W+|\W+$/g, ""))
-    .join(" ")
-    .replace(/(?<=[a-z]{2})(?=[A-Z])/g, " ")
+function isNameLine(line: MatchedLine): boolean {
+  const text = normalizeName(line.text);
+  const isShortNamePart = SPIRIT_WORDS.has(text) || /^(rye|\d{2,3}|\d+ years?)$/.test(text);
+  return isTitleLine(line) || (isLegible(line) && isShortNamePart);
+}
+
+function toTitleCase(text: string): string {
+  return text
+    .replace(/(?<=[a-z]{2})(?=[A-Z\d])|(?<=\d)(?=[A-Za-z]{3})/g, " ")
     .toLowerCase()
     .replace(/(?<![\w'])[a-z]/g, (letter) => letter.toUpperCase());
+}
+
+/** Joins a label's largest lines into a name, as a user would type it. */
+export function formatLabelText(labelLines: MatchedLine[]): string {
+  const lines = sort(removeRereadLines(labelLines), (line) => -line.height);
+  const nameLines = lines.some(isNameLine) ? lines.filter(isNameLine) : lines;
+  const minHeight = MIN_NAME_HEIGHT_RATIO * (nameLines[0]?.height ?? 0);
+  const texts = nameLines.map((line) => normalizeName(line.text));
+  const largestLines = nameLines
+    .filter(
+      (line, index) =>
+        line.height >= minHeight && texts.indexOf(normalizeName(line.text)) === index,
+    )
+    .slice(0, MAX_NAME_LINE_COUNT);
+  return sort(largestLines, (line) => line.y)
+    .map((line) => toTitleCase(line.text.replace(/^\W+|\W+$/g, "")))
+    .join(" ");
 }

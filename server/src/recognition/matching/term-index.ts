@@ -1,6 +1,6 @@
 import { pairs, range } from "d3-array";
 import { tokenizeName } from "../../catalog/normalize-name";
-import { BOILERPLATE_WORDS } from "./label-vocabulary";
+import { BOILERPLATE_WORDS, CATEGORY_WORDS } from "./label-vocabulary";
 import type { Product } from "./product";
 
 /** However large the catalog, a line is aligned with only this many terms. */
@@ -38,7 +38,9 @@ function listTerms(products: Product[]): Iterable<Term> {
     term.frequency += frequency;
     termsByKey.set(key, term);
   };
-  for (const word of BOILERPLATE_WORDS) addTerm(word, BOILERPLATE_FREQUENCY);
+  for (const word of new Set([...BOILERPLATE_WORDS, ...CATEGORY_WORDS])) {
+    addTerm(word, BOILERPLATE_FREQUENCY);
+  }
   for (const { printedTexts, defaultBottle, isBundled, isFlagship } of products) {
     const frequency = (isBundled ? 1 : UNBUNDLED_FREQUENCY) * (isFlagship ? FLAGSHIP_FREQUENCY : 1);
     const keys = isBundled ? printedTexts.flatMap(listWordSequences) : printedTexts.flat();

@@ -50,7 +50,8 @@ export function decodeFrames(output: Float32Array, { classCount, classes }: Alph
       bestCharacter = character;
       bestProbability = probability;
     }
-    if (bestCharacter !== "" && bestCharacter !== previousCharacter) {
+    const isLeadingSpace = text === "" && bestCharacter === " ";
+    if (bestCharacter !== "" && bestCharacter !== previousCharacter && !isLeadingSpace) {
       text += bestCharacter;
       probabilitySum += bestProbability;
       characterFrames.push(frame);
@@ -58,5 +59,11 @@ export function decodeFrames(output: Float32Array, { classCount, classes }: Alph
     previousCharacter = bestCharacter;
   }
   const confidence = probabilitySum / Math.max(1, text.length);
-  return { text, confidence, characterFrames, symbolProbabilities };
+  text = text.trimEnd();
+  return {
+    text,
+    confidence,
+    characterFrames: characterFrames.slice(0, text.length),
+    symbolProbabilities,
+  };
 }

@@ -6,10 +6,11 @@ import { parsePrices } from "./parse-price";
 
 const MIN_PRICE_CONFIDENCE = 0.75;
 // A tag's extent around its largest price, in heights of that price.
-const TAG_EXTENT_ABOVE = 2.5;
+const TAG_EXTENT_ABOVE = 2.2;
 const TAG_EXTENT_BELOW = 1.5;
 /** A price this much taller than the tag's others is the one that the shopper pays. */
 const DOMINANT_HEIGHT_RATIO = 1.25;
+const UNIT_CAPTION_PATTERN = /^(unit ?price|per ?(oz|ounce|lit|qt|quart)\w*)$/i;
 const SALE_PATTERN = /sale|now|your/i;
 const OTHER_AMOUNT_PATTERN = /reg|was|save|off|unit|per\b|\/ ?(oz|l|ml)|\d ?for/i;
 
@@ -34,6 +35,12 @@ function isOnTag(priceLine: MatchedLine, line: MatchedLine): boolean {
     y < TAG_EXTENT_BELOW * priceLine.height &&
     line.height < 1.5 * priceLine.height
   );
+}
+
+function isUnitPriceCaption(caption: MatchedLine, priceLine: MatchedLine): boolean {
+  if (!UNIT_CAPTION_PATTERN.test(caption.text)) return false;
+  const { x, y } = toRegionCoordinates(priceLine, caption);
+  return Math.abs(x) < priceLine.length / 2 && Math.abs(y) < 1.2 * priceLine.height;
 }
 
 /** Joins whole dollars with the smaller cents that were detected as a line of their own. */
@@ -73,6 +80,7 @@ function choosePrice(prices: PricedLine[]): number | null {
 export function findPriceTags(lines: MatchedLine[]): PriceTag[] {
   const prices = removeRereadLines(joinSplitCents(lines))
     .filter((line) => line.confidence >= MIN_PRICE_CONFIDENCE && !isVertical(line))
+    .filter((line) => !lines.some((caption) => isUnitPriceCaption(caption, line)))
     .flatMap((line) => parsePrices(line.text).map((priceCents) => ({ line, priceCents })));
   const textLines = lines.filter(
     (line) => !prices.some((price) => containsPoint(price.line, line)),

@@ -4,7 +4,7 @@ import type { PriceTag } from "./find-price-tags";
 
 // How far a tag can be from its label, in label widths.
 const MAX_OFFSET_SIDEWAYS = 1;
-const MAX_OFFSET_BELOW = 3;
+const MAX_OFFSET_BELOW = 3.5;
 /** A sideways offset points to another bottle sooner than a downward one. */
 const SIDEWAYS_WEIGHT = 3;
 
