@@ -23,6 +23,14 @@ export function isNumber(token: string): boolean {
   return /^\d/.test(token);
 }
 
+export function isReleaseYear(token: string): boolean {
+  return /^20\d\d$/.test(token);
+}
+
+export function isInitial(token: string): boolean {
+  return /^[a-z]$/.test(token);
+}
+
 /** Turns each run of single letters into one token, so that "E.H." equals "EH". */
 export function joinInitials(tokens: string[]): string[] {
   const text = tokens.join(" ").replace(/(?<=\b[a-z]) (?=[a-z]\b)/g, "");

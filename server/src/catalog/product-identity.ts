@@ -54,7 +54,7 @@ export function getFullName({ name, brand }: Pick<Product, "name" | "brand">): s
 }
 
 /** The name's identity words, and those that only the brand or the category states. */
-export function getProductWords({ name, brand, category }: Product): string[] {
+function getProductWords({ name, brand, category }: Product): string[] {
   const nameWords = getIdentityWords(extractSize(name).text);
   const brandWords = getIdentityWords(brand).filter((word) => !nameWords.join("").includes(word));
   const isRyeImplied = category === "rye" && !nameWords.includes("rye");

@@ -16,7 +16,7 @@ const LINE_ENDINGS = ["\r\n", "\n", "\r"];
 /** Titles and notes may stand above the header. */
 const MAX_HEADER_LINE = 20;
 
-export interface CsvFormat<Field extends string> {
+interface CsvFormat<Field extends string> {
   columnNames: ColumnNames<Field>;
   /** The header needs a column for every field of one of these sets. */
   requiredFieldSets: NoInfer<Field>[][];

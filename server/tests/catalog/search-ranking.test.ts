@@ -24,6 +24,13 @@ describe("ranking", () => {
     expect(await searchNames("weller")).toEqual(["Weller Special Reserve", "Daniel Weller"]);
   });
 
+  test("corrects a typo that is also a word of a long-tail name", async () => {
+    await createTestBottle({ name: "Alder Kettle Gin", brand: "Alder", source: "imported" });
+    await createTestBottle({ name: "Ketel One", brand: "Ketel One" });
+
+    expect(await searchNames("kettle")).toEqual(["Ketel One", "Alder Kettle Gin"]);
+  });
+
   test("ranks the whole name before a flagship that has its words", async () => {
     await createTestBottle({ name: "Sol Extra Añejo", brand: "Sol", isFlagship: true });
     await createTestBottle({ name: "Sol Añejo", brand: "Sol" });

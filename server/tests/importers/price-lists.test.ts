@@ -114,6 +114,8 @@ describe("bundled products", () => {
     "EAGLE RARE KY STRAIGHT BOURBON WHISKEY;750",
     "EAGEL RARE 10YR 90PRF;750",
     "EAGLE RARE 10YR FRANKFORT;750;90",
+    "EAGLE RARE 10YR 2023;750",
+    "EAGLE RARE SINGLE BARREL SELECT;750",
     "BAKERS 7YR;750;107",
   ])("recognizes %s", async (row) => {
     expect(await countAddedBottles(row)).toBe(0);

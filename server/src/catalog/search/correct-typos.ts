@@ -2,6 +2,7 @@ import { sum } from "d3-array";
 import { sql } from "kysely";
 import type { Database } from "../../database/connect";
 import { isNumber } from "../normalize-name";
+import { stemWord } from "../product-identity";
 import { computePhoneticKey, isTypoOf, listTranspositions } from "../typos";
 import type { ParsedQuery, SearchTerm } from "./parse-query";
 
@@ -39,5 +40,7 @@ export async function correctTypos(database: Database, query: ParsedQuery): Prom
     const corrections = candidates.filter((word) => isCorrection(term.word, word));
     return { ...term, alternatives: [...term.alternatives, ...corrections] };
   });
-  return { ...query, terms };
+  // A single misspelled word most likely means a brand.
+  const correctedBrands = terms.length === 1 ? terms.flatMap((term) => term.alternatives) : [];
+  return { ...query, terms, brandKeys: [...query.brandKeys, ...correctedBrands.map(stemWord)] };
 }

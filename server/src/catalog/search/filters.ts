@@ -10,6 +10,11 @@ export function hasEveryTerm({ terms }: ParsedQuery): RawBuilder<boolean> {
   return hasWords("searchWords", requiredTerms.map(formatAllForms).join(" & "));
 }
 
+export function startsWithBrand({ terms }: ParsedQuery): RawBuilder<boolean> {
+  const firstTerm = terms.find(({ kind }) => kind === "distinctive" || kind === "common");
+  return firstTerm ? hasWords("brandWords", formatAllForms(firstTerm)) : sql`false`;
+}
+
 /** Keeps "Eagle Rare 17" from finding the 10 year old. */
 function hasNoOtherNumber(terms: SearchTerm[]): RawBuilder<boolean> {
   const numberTerms = terms.filter((term) => term.kind !== "optional" && isNumber(term.word));

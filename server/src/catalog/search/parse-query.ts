@@ -1,4 +1,4 @@
-import { isNumber } from "../normalize-name";
+import { isInitial, isNumber, isReleaseYear } from "../normalize-name";
 import { computeWordsKey, getIdentityWords, splitWords, stemWord } from "../product-identity";
 import { extractSize } from "../sizes";
 import {
@@ -14,7 +14,6 @@ import { listJoinedWords } from "./search-columns";
 const MAX_TERM_COUNT = 16;
 const MIN_DISTINCTIVE_WORD_LENGTH = 3;
 const MIN_INFLECTED_WORD_LENGTH = 4;
-const RELEASE_YEAR_PATTERN = /^20\d\d$/;
 
 /**
  * - `optional`: a stop word, a filler, an initial or a release year, which a result may lack.
@@ -49,7 +48,7 @@ function removeSpaces(phrase: string): string {
 
 function classifyWord(word: string, index: number): TermKind {
   if (STOP_WORDS.has(word) || FILLER_WORDS.has(word)) return "optional";
-  if (/^[a-z]$/.test(word) || RELEASE_YEAR_PATTERN.test(word)) return "optional";
+  if (isInitial(word) || isReleaseYear(word)) return "optional";
   if (SPIRIT_WORDS.has(word)) return "spirit";
   if (word.split(" ").some((part) => COMMON_WORDS.has(part))) return "common";
   // A number names a brand only at the start: "1792 Full Proof".

@@ -2,6 +2,7 @@ import { pairs } from "d3-array";
 import { sql, type RawBuilder } from "kysely";
 import { isNumber } from "../normalize-name";
 import { STANDARD_SIZE_ML } from "../sizes";
+import { startsWithBrand } from "./filters";
 import type { ParsedQuery, SearchTerm } from "./parse-query";
 import { formatAllForms, formatAnyOf, formatTypedForms, hasWords } from "./text-query";
 
@@ -14,6 +15,7 @@ const POINTS = {
   shortPrefix: 12,
   alternative: 18,
   outsideName: 16,
+  whiskey: 8,
   initial: 4,
   optionalWord: 0.5,
   adjacentWords: 4,
@@ -47,6 +49,8 @@ function scoreTerm(term: SearchTerm): Score {
   const isPrefix = hasWords("nameWords", formatTypedForms(term));
   const isAnywhere = hasWords("searchWords", formatAllForms(term));
   if (term.kind === "spirit") return scoreFirstCase([isAnywhere, POINTS.outsideName]);
+  // Optional, since a whiskey in the category "other" need not have the word.
+  if (term.spellings.includes("whiskey")) return scoreFirstCase([isAnywhere, POINTS.whiskey]);
   if (term.kind === "optional") {
     return scoreFirstCase([
       isPrefix,
@@ -84,11 +88,10 @@ function scoreWholeName({ wordsKey }: ParsedQuery): Score {
   );
 }
 
-function scoreBrand({ terms, brandKeys }: ParsedQuery): Score {
-  const firstTerm = terms.find(({ kind }) => kind === "distinctive" || kind === "common");
+function scoreBrand(query: ParsedQuery): Score {
   return scoreFirstCase(
-    [sql`brand_key = any(${brandKeys})`, POINTS.wholeBrand],
-    [firstTerm ? hasWords("brandWords", formatAllForms(firstTerm)) : sql`false`, POINTS.brandFirst],
+    [sql`brand_key = any(${query.brandKeys})`, POINTS.wholeBrand],
+    [startsWithBrand(query), POINTS.brandFirst],
   );
 }
 

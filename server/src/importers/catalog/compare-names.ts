@@ -1,5 +1,5 @@
 import type { BottleRow } from "../../catalog/insert-bottles";
-import { isNumber } from "../../catalog/normalize-name";
+import { isInitial, isNumber, isReleaseYear } from "../../catalog/normalize-name";
 import { getIdentityWords } from "../../catalog/product-identity";
 import { isTypoOf } from "../../catalog/typos";
 import type { ListedBottle } from "./price-list";
@@ -13,7 +13,7 @@ const OMISSIBLE_WORDS = new Set(
     organic london dry distillery distilling company spirits grande amber infused natural joven
     liquor cocktail flask us american canadian japanese tennessee texas french swedish polish
     italian mexican english russian dutch dominican islay highland speyside
-    twist tw square ceramic junior distillers collection malt
+    twist tw square ceramic junior distillers collection malt british vi colonel
   `),
 );
 const OMISSIBLE_PHRASE_PATTERN = /\b(single malt|sm|(100 )?agave|cask(?= finish|$))\b/g;
@@ -21,10 +21,11 @@ const EQUIVALENT_WORDS = new Map([
   ["silver", "blanco"],
   ["plata", "blanco"],
   ["proof", "strength"],
+  ["sb", "single barrel"],
 ]);
 
 export function getComparedWords(text: string): string[] {
-  return getIdentityWords(text).map((word) => EQUIVALENT_WORDS.get(word) ?? word);
+  return getIdentityWords(text).flatMap((word) => EQUIVALENT_WORDS.get(word)?.split(" ") ?? word);
 }
 
 function isSameWord(first: string, second: string): boolean {
@@ -62,7 +63,7 @@ export interface Comparison {
   /** Those that could mean another product: of the listed name, and of the bottle's. */
   extraWords: string[];
   missingWords: string[];
-  /** The words of both names, apart from the brand and the category. */
+  /** The words of both names, apart from the brand. */
   sharedWords: string[];
 }
 
@@ -88,20 +89,23 @@ export function compareNames(
   const extraWords = subtractWords(listedWords, words);
   const missingWords = subtractWords(words, listedWords);
   const variantWords = removeOmissibleWords(subtractWords(listedWords, brandWords));
-  const sharedVariantWords = variantWords.filter((word) => words.includes(word));
+  const sharedWords = variantWords.filter((word) => words.includes(word));
   // A brand alone means its flagship. A longer name may leave out the age and the category.
   const isImplied = (word: string): boolean => {
-    if (brandWords.includes(word)) return false;
+    if (brandWords.includes(word)) return isInitial(word);
     if (variantWords.length === 0) return bottle.isFlagship;
-    return sharedVariantWords.length > 0 && (isNumber(word) || word === listed.category);
+    return (
+      sharedWords.length > 0 &&
+      ((isNumber(word) && !isReleaseYear(word)) || word === listed.category)
+    );
   };
   const isFact = (word: string): boolean =>
-    factWords.includes(word) || Number(word) === bottle.proof;
+    factWords.includes(word) || Number(word) === bottle.proof || isReleaseYear(word);
   return {
     bottle,
     differentWords: [...extraWords, ...missingWords],
     extraWords: removeOmissibleWords(extraWords).filter((word) => !isFact(word)),
     missingWords: removeOmissibleWords(missingWords).filter((word) => !isImplied(word)),
-    sharedWords: sharedVariantWords.filter((word) => word !== bottle.category),
+    sharedWords,
   };
 }

@@ -9,6 +9,8 @@ import { createBundledMatcher } from "./match-bundled";
 import type { ListedBottle } from "./price-list";
 import { createNameSpeller } from "./spelling";
 
+/** A store's barrel pick of a product, unless the catalog has the pick as a product itself. */
+const STORE_PICK_PATTERN = / (single barrel select|sbs|barrel pick)$/i;
 /** Below it, a whiskey is a flavored one. */
 const MIN_WHISKEY_PROOF = 80;
 
@@ -50,6 +52,9 @@ export function identifyProducts(
     };
     const listed = { ...spelled, ...branded };
     const category = inferCategory(listed, bottlesByBrand.get(listed.brand) ?? []);
-    return { listed, product: findBundledProduct(listed) ?? { ...listed, category } };
+    const bundled =
+      findBundledProduct(listed) ??
+      findBundledProduct({ ...listed, name: listed.name.replace(STORE_PICK_PATTERN, "") });
+    return { listed, product: bundled ?? { ...listed, category } };
   });
 }

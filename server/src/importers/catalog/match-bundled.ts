@@ -44,14 +44,16 @@ function isMatch(
   if (listed.brand !== bottle.brand || sharedWords.length === 0) return false;
   const hasEqualProof = proofDifference !== null && proofDifference <= EQUAL_PROOF_TOLERANCE;
   // A shortened name: "Baker's 7 Year" for "Baker's 7 Year Single Barrel".
-  if (extraWords.length === 0 && missingWords.every((word) => GRADE_WORDS.has(word))) {
+  const mayBeShortened = bottle.isFlagship || missingWords.every((word) => GRADE_WORDS.has(word));
+  if (extraWords.length === 0 && mayBeShortened) {
     return hasEqualProof || (proofDifference === null && sharedWords.some(isNumber));
   }
   // One more word that names no variant: "12 Year Centenario", but not "12 Year Jamaican Cask".
   const namesVariant =
     unexplainedWords.some((word) => isNumber(word) || descriptiveWords.has(word)) ||
     differentWords.some((word) => VARIANT_MARKERS.has(word));
-  return hasEqualProof && unexplainedWords.length === 1 && !namesVariant;
+  const isSpecific = sharedWords.some((word) => word !== bottle.category);
+  return hasEqualProof && isSpecific && unexplainedWords.length === 1 && !namesVariant;
 }
 
 function compareMatches(first: Comparison, second: Comparison): number {

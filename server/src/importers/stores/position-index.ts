@@ -4,7 +4,7 @@ import { getBoundingBox, type Position } from "../../database/geography";
 const BAND_HEIGHT_DEGREES = 0.02;
 const METERS_PER_DEGREE_OF_LATITUDE = 111_195;
 
-export interface Neighbor<Item> {
+interface Neighbor<Item> {
   item: Item;
   distanceMeters: number;
 }
