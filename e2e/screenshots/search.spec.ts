@@ -8,7 +8,7 @@ test.beforeEach(async ({ api, app }) => {
 test("search results", async ({ app, page, capture }) => {
   const field = page.getByRole("searchbox");
   await field.fill("eagle rare");
-  await expect(page.getByText(/nearby from/).first()).toBeVisible();
+  await expect(page.getByText(/\d nearby/).first()).toBeVisible();
   await capture("search/results", { includeSmall: true });
 
   await field.fill("weller");

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { radius, spacing } from "@/theme/tokens";
 
-export interface UndoableAction {
+interface UndoableAction {
   message: string;
   onUndo: () => void;
 }

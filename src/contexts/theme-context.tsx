@@ -16,7 +16,7 @@ import { useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { darkTheme, lightTheme, type AppTheme } from "@/theme/themes";
 
-export type ThemePreference = "system" | "light" | "dark";
+type ThemePreference = "system" | "light" | "dark";
 
 interface ThemePreferenceValue {
   preference: ThemePreference;

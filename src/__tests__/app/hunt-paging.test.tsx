@@ -1,15 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { createBottle, createHuntItem, createHuntItemPage, createPage } from "../support/factories";
 import { fakeApi } from "../support/fake-api";
+import "../support/list-layout";
 import { advanceTime, renderApp } from "../support/render-app";
-
-// Jest has no layout, so FlashList gets the sizes of a phone, as in the library's own jestSetup.js.
-jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
-  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 640 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 640 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 112 }),
-}));
 
 function createHuntItems(itemCount: number) {
   return Array.from({ length: itemCount }, () => createHuntItem());

@@ -36,7 +36,7 @@ describe("the list", () => {
 
     expect(
       await screen.findByLabelText(
-        "Eagle Rare 10 Year, $44.99, Oak Street Spirits · 1.2 mi, just now, Hunting",
+        "Eagle Rare 10 Year, $44.99, Oak Street Spirits · 1.2 mi, just now, fresh, Hunting",
       ),
     ).toBeOnTheScreen();
   });

@@ -24,7 +24,7 @@ test("shows a result's nearby availability", async () => {
 
   await renderSearch("eagle");
 
-  expect(await screen.findByText("3 nearby from $39.99")).toBeOnTheScreen();
+  expect(await screen.findByText("3 nearby · $40+")).toBeOnTheScreen();
 });
 
 test("searches within the selected category", async () => {

@@ -10,6 +10,7 @@ import { useMe } from "@/hooks/use-me";
 import type { HuntItem, HuntStatus } from "@/lib/api/generated";
 import { formatBottleFacts } from "@/lib/bottle-facts";
 import { formatRelativeTime, formatShortDate, formatShortPrice, joinDetails } from "@/lib/format";
+import { getFreshness } from "@/lib/freshness";
 import { MOTION_DURATION_MS } from "@/theme/tokens";
 import { SwipeRow, type SwipeAction } from "./SwipeRow";
 
@@ -27,10 +28,9 @@ interface HuntRowProps {
   onEditMaxPrice: () => void;
 }
 
-function useRowText(item: HuntItem): { subtitle: string; note: string } {
+function useRowText(item: HuntItem, now: Date): { subtitle: string; note: string } {
   const formatDistance = useFormatDistance();
   const { alertsOn } = useMe();
-  const now = useNow();
 
   if (item.status === "bagged") {
     return {
@@ -58,9 +58,11 @@ export function HuntRow({
   onDelete,
   onEditMaxPrice,
 }: HuntRowProps): ReactNode {
-  const rowText = useRowText(item);
+  const now = useNow();
+  const rowText = useRowText(item, now);
   const isHunting = item.status === "hunting";
   const sighting = isHunting ? item.latestSighting : null;
+  const statusLabel = isHunting ? "Hunting" : "Bagged";
   const accessibilityActions = [
     { name: "toggleBagged", label: isHunting ? "Mark Bagged" : "Hunt again", run: onToggleBagged },
     { name: "editMaxPrice", label: "Set maximum price", run: onEditMaxPrice },
@@ -90,7 +92,11 @@ export function HuntRow({
             }
             badges={sighting && <FreshnessBadge lastConfirmedAt={sighting.lastConfirmedAt} />}
             status={<Badge kind={item.status} />}
-            statusLabel={isHunting ? "Hunting" : "Bagged"}
+            statusLabel={
+              sighting
+                ? `${getFreshness(sighting.lastConfirmedAt, now)}, ${statusLabel}`
+                : statusLabel
+            }
             onPress={() => {
               if (!isDragging()) router.push(`/bottles/${item.bottleId}`);
             }}

@@ -46,7 +46,7 @@ export function AttachBarcodePicker({ upc, onDismiss }: AttachBarcodePickerProps
         <ConfirmDialog
           isVisible
           title="Save this barcode?"
-          message={`Every hunter who scans it will get ${bottle.name} (${formatBottleFacts(bottle)}).`}
+          message={`Every hunter who scans it will get:\n${bottle.name}\n${formatBottleFacts(bottle)}`}
           confirmLabel="Save barcode"
           isPending={attachment.isPending}
           error={attachment.error?.message}

@@ -8,12 +8,12 @@ import { AddToHuntButton } from "@/components/hunt/AddToHuntButton";
 import { Pill } from "@/components/Pill";
 import type { BottleMatch } from "@/hooks/use-bottle-search";
 import type { BottleResult } from "@/lib/api/generated";
-import { formatShortPrice } from "@/lib/format";
+import { formatRoundedPrice } from "@/lib/format";
 import { spacing } from "@/theme/tokens";
 
 function formatAvailability({ storeCount, lowestPriceCents }: BottleResult["nearby"]): string {
   if (lowestPriceCents === null) return `${storeCount} nearby`;
-  return `${storeCount} nearby ${storeCount === 1 ? "at" : "from"} ${formatShortPrice(lowestPriceCents)}`;
+  return `${storeCount} nearby · ${formatRoundedPrice(lowestPriceCents)}${storeCount > 1 ? "+" : ""}`;
 }
 
 interface SearchResultRowProps {
@@ -33,7 +33,7 @@ export function SearchResultRow({ bottle, isOnList }: SearchResultRowProps): Rea
       >
         {(availability !== null || bottle.isAllocated) && (
           <View style={styles.badges}>
-            {availability !== null && <Pill tone="fresh" icon="map-marker" label={availability} />}
+            {availability !== null && <Pill tone="fresh" label={availability} />}
             {bottle.isAllocated && <Badge kind="allocated" />}
           </View>
         )}
