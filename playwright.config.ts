@@ -12,15 +12,21 @@ import {
   PREVIEW_URL,
 } from "./e2e/support/settings";
 
-const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
+/** In order of preference: the headless shell opens pages faster. */
+const CHROMIUM_COMMANDS = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+];
 const OUTPUT_DIRECTORY = path.join(__dirname, "test-results", API_PORT);
 const SERVER_START_TIMEOUT_MS = 600_000;
 
 function findChromium(): string {
-  const executablePath = (process.env.PATH ?? "")
-    .split(path.delimiter)
-    .flatMap((directory) => CHROMIUM_COMMANDS.map((command) => path.join(directory, command)))
-    .find(existsSync);
+  const directories = (process.env.PATH ?? "").split(path.delimiter);
+  const executablePath = CHROMIUM_COMMANDS.flatMap((command) =>
+    directories.map((directory) => path.join(directory, command)),
+  ).find(existsSync);
   if (executablePath) return executablePath;
   throw new Error(`None of ${CHROMIUM_COMMANDS.join(", ")} is on PATH. Set CHROMIUM_PATH.`);
 }
@@ -39,7 +45,7 @@ const apiServer = {
 };
 
 const appServer = {
-  command: `expo export --platform web dev && serve dev/dist --single --no-clipboard --listen tcp://localhost:${APP_PORT}`,
+  command: `expo export --platform web dev && serve dev/dist --single --no-clipboard --no-compression --listen tcp://localhost:${APP_PORT}`,
   env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", NO_UPDATE_CHECK: "1" },
   url: APP_URL,
   timeout: SERVER_START_TIMEOUT_MS,

@@ -5,6 +5,7 @@ import { blockUser, hideSighting, suspendUser, withdrawSighting } from "@/lib/ap
 import { createUniqueWord } from "../support/api-driver";
 import { test } from "../support/fixtures";
 import { takePhoto } from "../support/report-steps";
+import { API_URL } from "../support/settings";
 
 const PROFILE_PATH = "/(app)/(tabs)/(hunt)/profile";
 
@@ -140,4 +141,16 @@ test("unknown link", async ({ api, app, capture, page }) => {
   await app.open({ user: await api.createUser(), path: "/no-such-route" });
   await page.getByText("This trail has gone cold").waitFor();
   await capture("profile/not-found");
+});
+
+test("crashed screen", async ({ api, app, capture, page }) => {
+  const malformedPage = { items: [{ id: "malformed" }], nextCursor: null };
+  await page.route(`${API_URL}/me/sightings*`, (route) => route.fulfill({ json: malformedPage }));
+  await app.open({ user: await api.createUser() });
+  await page.getByRole("button", { name: "Profile" }).click();
+  await page.getByText("We lost the scent").waitFor();
+  await capture("profile/crash");
+
+  await page.getByRole("button", { name: "Back to Bluetick" }).click();
+  await page.getByRole("heading", { name: "Your hunt" }).waitFor();
 });

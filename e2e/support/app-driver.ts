@@ -67,6 +67,10 @@ export class AppDriver {
       Object.entries(items).forEach(([key, value]) => localStorage.setItem(key, value));
     }, storageItems);
     await this.page.goto(path);
+
+    // With an earlier history entry, Chromium takes a swipe to the right for "back".
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send("Page.resetNavigationHistory");
   }
 
   async updateDevice(changes: Partial<FakeDeviceState>): Promise<void> {

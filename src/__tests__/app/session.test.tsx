@@ -217,4 +217,29 @@ describe("a screen that throws", () => {
     expect(await screen.findByText("Your hunt")).toBeOnTheScreen();
     expect(getPathname()).toBe("/");
   });
+
+  test("offers a way back when a deep link opened it", async () => {
+    const { restart } = await crashScreen();
+    await restart("/profile");
+
+    await pressButton("Back to Bluetick");
+
+    expect(await screen.findByText("Your hunt")).toBeOnTheScreen();
+  });
+
+  test("is not rendered again from the cached data that made it throw", async () => {
+    const { restart } = await crashScreen();
+    fakeApi.respond("GET /hunt-items", {
+      ...createHuntItemPage([]),
+      items: [{ ...createHuntItem(), bottle: null }],
+      huntingCount: 1,
+    });
+    await restart();
+    await screen.findByText("We lost the scent");
+
+    fakeApi.respond("GET /hunt-items", createHuntItemPage([createHuntItem()]));
+    await pressButton("Back to Bluetick");
+
+    expect(await screen.findByText("Eagle Rare 10 Year")).toBeOnTheScreen();
+  });
 });

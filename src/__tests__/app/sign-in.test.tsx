@@ -49,7 +49,7 @@ describe("the e-mail step", () => {
     fakeApi.respond("POST /auth/code");
     await pressButton("Retry");
 
-    expect(await screen.findByText("Check your e-mail")).toBeOnTheScreen();
+    expect(await screen.findByText("Enter your code")).toBeOnTheScreen();
   });
 });
 

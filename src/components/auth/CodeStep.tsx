@@ -52,10 +52,10 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
     <StepScreen onBack={onBack}>
       <IconCircle icon="email-fast-outline" size={64} />
       <StepHeading
-        title="Check your e-mail"
+        title="Enter your code"
         message={
           <>
-            Enter the code we sent to <Text variant="titleMedium">{email}</Text>.
+            We sent it to <Text variant="titleMedium">{email}</Text>.
           </>
         }
       />

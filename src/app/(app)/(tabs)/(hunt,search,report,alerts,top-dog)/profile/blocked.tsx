@@ -13,6 +13,7 @@ import { SkeletonList } from "@/components/SkeletonList";
 import { Text } from "@/components/Text";
 import { useBlockedUsers, useUnblockUser } from "@/hooks/use-blocks";
 import type { Hunter } from "@/lib/api/generated";
+import { addLineBreakHints } from "@/lib/line-breaks";
 import { getPageItems } from "@/lib/paging";
 
 export default function BlockedHuntersScreen(): ReactElement {
@@ -24,7 +25,7 @@ export default function BlockedHuntersScreen(): ReactElement {
     return (
       <Card isPadded={false}>
         <ListRow
-          title={`@${handle}`}
+          title={`@${addLineBreakHints(handle)}`}
           leading={<Avatar handle={handle} />}
           trailing={
             <Button
