@@ -1,5 +1,6 @@
 import { once } from "node:events";
-import { serve } from "@hono/node-server";
+import { createServer } from "node:http";
+import { getRequestListener } from "@hono/node-server";
 import type { Hono } from "hono";
 import { OperatorError } from "./operator-error";
 
@@ -9,8 +10,14 @@ export async function startApi(
   port: number,
   hostname?: string,
 ): Promise<() => Promise<void>> {
-  const server = serve({ fetch, port, hostname });
-  await once(server, "listening").catch((cause: Error) => {
+  const server = createServer(getRequestListener(fetch));
+  // A keep-alive connection that was busy at `close()` would otherwise go on taking requests.
+  server.on("request", (_request, response) => {
+    response.on("finish", () => {
+      if (!server.listening) server.closeIdleConnections();
+    });
+  });
+  await once(server.listen(port, hostname), "listening").catch((cause: Error) => {
     throw new OperatorError(`Set PORT to a free port (${cause.message}).`, { cause });
   });
   return async () => {
