@@ -22,6 +22,10 @@ export function computePhoneticKey(word: string): string {
     .replace(/(?<!^)[aeiouyh]/g, "");
 }
 
+export function isOneEditApart(first: string, second: string): boolean {
+  return distance(first, second) === 1 || listTranspositions(first).includes(second);
+}
+
 /** Whether `typedWord` is a plausible misspelling of `word`. A number never is. */
 export function isTypoOf(typedWord: string, word: string): boolean {
   const length = Math.max(typedWord.length, word.length);

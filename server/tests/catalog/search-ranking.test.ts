@@ -31,6 +31,16 @@ describe("ranking", () => {
     expect(await searchNames("kettle")).toEqual(["Ketel One", "Alder Kettle Gin"]);
   });
 
+  test("ranks the age above common words when no name has both", async () => {
+    await createTestBottle({ name: "Oban Legacy Single Malt", brand: "Oban", source: "imported" });
+    await createTestBottle({ name: "Oban 14 Year", brand: "Oban" });
+
+    expect(await searchNames("oban single malt 14")).toEqual([
+      "Oban 14 Year",
+      "Oban Legacy Single Malt",
+    ]);
+  });
+
   test("ranks the whole name before a flagship that has its words", async () => {
     await createTestBottle({ name: "Sol Extra Añejo", brand: "Sol", isFlagship: true });
     await createTestBottle({ name: "Sol Añejo", brand: "Sol" });

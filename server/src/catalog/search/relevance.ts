@@ -15,6 +15,8 @@ const POINTS = {
   shortPrefix: 12,
   alternative: 18,
   outsideName: 16,
+  // Lacking "single malt" must cost less than lacking the age.
+  missingCommonWord: 12,
   whiskey: 8,
   initial: 4,
   optionalWord: 0.5,
@@ -71,6 +73,7 @@ function scoreTerm(term: SearchTerm): Score {
     [isPrefix, POINTS.prefix],
     [hasWords("nameWords", formatAllForms(term)), POINTS.alternative],
     [isAnywhere, POINTS.outsideName],
+    [sql.lit(term.kind === "common" && !isNumber(term.word)), POINTS.missingCommonWord],
   );
 }
 

@@ -1,6 +1,6 @@
 import { group } from "d3-array";
 import { getStandardWords, stemWord } from "../../catalog/product-identity";
-import { computePhoneticKey, isTypoOf } from "../../catalog/typos";
+import { computePhoneticKey, isOneEditApart } from "../../catalog/typos";
 import { createWordSet } from "../../catalog/vocabulary";
 
 const MAX_BRAND_WORD_COUNT = 5;
@@ -28,7 +28,7 @@ export function createBrandFinder(
     const wordCount = text.split(" ").length;
     return candidates.find(
       (candidate) =>
-        candidate.brand.split(" ").length === wordCount && isTypoOf(key, candidate.key),
+        candidate.brand.split(" ").length === wordCount && isOneEditApart(key, candidate.key),
     )?.brand;
   }
 
