@@ -57,7 +57,9 @@ export function ProfileSettings(): ReactElement {
           leading={<IconCircle icon={alertsOn ? "bell-outline" : "bell-off-outline"} />}
           trailing={
             <Switch
+              accessible
               accessibilityLabel="Alerts"
+              accessibilityState={{ checked: alertsOn }}
               value={alertsOn}
               onValueChange={(isOn) => updateMe({ alertsOn: isOn })}
             />

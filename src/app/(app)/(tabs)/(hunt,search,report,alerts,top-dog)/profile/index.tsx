@@ -10,6 +10,7 @@ import { ProfileSettings } from "@/components/profile/ProfileSettings";
 import { RecentReports } from "@/components/profile/RecentReports";
 import { Screen } from "@/components/Screen";
 import { SectionHeader } from "@/components/SectionHeader";
+import { Text } from "@/components/Text";
 import { useUploadQueue } from "@/contexts/upload-queue-context";
 import { useMe, useOwnSightings, useRefreshMe } from "@/hooks/use-me";
 import { formatCount } from "@/lib/format";
@@ -55,6 +56,9 @@ export default function ProfileScreen(): ReactElement {
       </CardList>
       <SectionHeader title="Account" />
       <AccountActions />
+      <Text variant="bodySmall" align="center">
+        ZIP codes from GeoNames (CC BY 4.0). Stores may include data © OpenStreetMap contributors.
+      </Text>
     </Screen>
   );
 }
