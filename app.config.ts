@@ -68,7 +68,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    "expo-router",
+    ["expo-router", { sitemap: false }],
     "expo-background-task",
     "expo-font",
     "expo-image",

@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { useEffect, type ReactNode } from "react";
+import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { radius, spacing } from "@/theme/tokens";
 import { Button } from "./Button";
@@ -33,12 +33,23 @@ export function ConfirmDialog({
   onDismiss,
 }: ConfirmDialogProps): ReactNode {
   const { colors } = useAppTheme();
+
+  // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
+
+  function handleDismiss(): void {
+    // The dialog shows a failure, so it stays open while the request is pending.
+    if (!isPending) onDismiss();
+  }
+
   return (
     <Overlay
       isVisible={isVisible}
       accessibilityLabel={title}
       justifyContent="center"
-      onDismiss={onDismiss}
+      onDismiss={handleDismiss}
     >
       <ScrollView
         alwaysBounceVertical={false}

@@ -36,6 +36,7 @@ export function Overlay({
   const content = (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
       onAccessibilityEscape={onDismiss}
       style={{
         flex: 1,

@@ -1,15 +1,14 @@
 import { FlashList } from "@shopify/flash-list";
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
-import { useIsOnline } from "@/hooks/use-is-online";
 import { useRefreshControl } from "@/hooks/use-refresh-control";
 import { spacing } from "@/theme/tokens";
-import { OfflineBanner } from "./OfflineBanner";
 import { QueryView } from "./QueryView";
 import { RetryNotice } from "./RetryNotice";
 import { SkeletonList } from "./SkeletonList";
+import { StaleDataNotice } from "./StaleDataNotice";
 
 interface PagedListProps<Row> {
   query: UseInfiniteQueryResult<unknown>;
@@ -43,20 +42,14 @@ export function PagedList<Row>({
   gap = spacing.md,
   bottomPadding = spacing.xl,
 }: PagedListProps<Row>): ReactNode {
-  const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(refresh);
   const hasContent = query.data !== undefined || items.length > 0;
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
-
-  function renderRetryNotice(message: string, onPress: () => void): ReactElement {
-    return (
-      <View style={styles.block}>
-        <RetryNotice message={message} onRetry={onPress} />
-      </View>
-    );
+  /** FlashList calls this again after every render at the end, so a failed page waits for Retry. */
+  function handleEndReached(): void {
+    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
+      void query.fetchNextPage({ cancelRefetch: false });
+    }
   }
 
   return (
@@ -69,16 +62,13 @@ export function PagedList<Row>({
       getItemType={getItemType}
       ListHeaderComponent={
         <>
-          {!isOnline && hasContent && (
-            <View style={styles.block}>
-              <OfflineBanner updatedAtMs={query.dataUpdatedAt} />
-            </View>
+          {hasContent && (
+            <StaleDataNotice
+              query={query}
+              errorMessage="Couldn't refresh this list."
+              style={styles.block}
+            />
           )}
-          {isOnline &&
-            hasContent &&
-            query.isError &&
-            !query.isFetchNextPageError &&
-            renderRetryNotice("Couldn't refresh this list.", () => void query.refetch())}
           {header ? <View style={styles.block}>{header}</View> : null}
         </>
       }
@@ -92,11 +82,18 @@ export function PagedList<Row>({
           {query.isFetchingNextPage && (
             <ActivityIndicator aria-label="Loading more" style={styles.block} />
           )}
-          {query.isFetchNextPageError && renderRetryNotice("Couldn't load more.", loadNextPage)}
+          {query.isFetchNextPageError && (
+            <View style={styles.block}>
+              <RetryNotice
+                message="Couldn't load more."
+                onRetry={() => void query.fetchNextPage()}
+              />
+            </View>
+          )}
           {footer}
         </>
       }
-      onEndReached={loadNextPage}
+      onEndReached={handleEndReached}
       refreshControl={refreshControl}
       // The default anchors the first visible row, which hides a row inserted above it.
       maintainVisibleContentPosition={{ disabled: true }}

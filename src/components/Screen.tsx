@@ -36,6 +36,8 @@ export function Screen({
     // Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home indicator, so the footer's inset slides under it.
+      keyboardVerticalOffset={footer ? -bottomInset : 0}
       style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}
     >
       {header}

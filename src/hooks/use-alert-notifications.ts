@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { router } from "expo-router";
-import { useEffect } from "react";
+import { router, usePathname } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
 
 import { useAdapters } from "@/contexts/adapters-context";
 import { useApiClient } from "@/contexts/auth-context";
@@ -49,24 +49,29 @@ function useAlertCheck(userId: string): void {
   });
 }
 
+function useNotificationTaps(): void {
+  const { notifications } = useAdapters();
+  const pathname = usePathname();
+
+  const openSighting = useEffectEvent((sightingId: string) => {
+    // A push from Review would mount the tabs a second time above it. The queue keeps its draft.
+    if (pathname.startsWith("/review/")) router.back();
+    router.push(`/(app)/(tabs)/(alerts)/sightings/${encodeURIComponent(sightingId)}`, {
+      withAnchor: true,
+    });
+  });
+  useEffect(() => notifications.subscribeToTaps(openSighting), [notifications]);
+}
+
 /** Mount once, in the signed-in layout, so that a tap from a cold start finds its route. */
 export function useAlertNotifications(userId: string): void {
-  const { backgroundTask, crashReporter, notifications } = useAdapters();
+  const { backgroundTask, crashReporter } = useAdapters();
   usePushTokenRegistration(userId);
   useAlertCheck(userId);
+  useNotificationTaps();
 
   // The task outlives this component. It unregisters itself when it finds no session.
   useEffect(() => {
     backgroundTask.register().catch(crashReporter.recordError);
   }, [backgroundTask, crashReporter]);
-
-  useEffect(
-    () =>
-      notifications.subscribeToTaps((sightingId) => {
-        router.push(`/(app)/(tabs)/(alerts)/sightings/${encodeURIComponent(sightingId)}`, {
-          withAnchor: true,
-        });
-      }),
-    [notifications],
-  );
 }

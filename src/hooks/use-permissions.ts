@@ -25,7 +25,7 @@ function usePermission<Status extends string>(
     networkMode: "always",
     // The user can change a permission in Settings while the app is in the background.
     refetchOnWindowFocus: "always",
-    staleTime: 0,
+    staleTime: Infinity,
   });
 
   const request = useCallback(async (): Promise<Status> => {

@@ -1,3 +1,4 @@
+import { screen } from "@testing-library/react-native";
 import { createHuntItem, createHuntItemPage } from "../support/factories";
 import { pressControl } from "../support/controls";
 import { fakeApi } from "../support/fake-api";
@@ -28,4 +29,15 @@ test("pressing the selected tab returns to its first screen", async () => {
   await advanceTime(100);
 
   expect(getPathname()).toBe("/");
+});
+
+test("a link to a tab closes the screens that are open in it", async () => {
+  await renderApp({ path: "/search" });
+  await pressButton("Profile");
+  await pressControl("tab", "Hunt");
+
+  await pressButton("Add a bottle");
+
+  expect(screen.getByLabelText("Search bottles")).toBeOnTheScreen();
+  expect(screen.queryByText("Upload queue", { includeHiddenElements: true })).toBeNull();
 });

@@ -1,9 +1,10 @@
-import { act } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { fakeApi } from "../support/fake-api";
 import { respondWithOneAlert, TEST_NOTIFICATION } from "../support/notifications";
 import { advanceTime, renderApp } from "../support/render-app";
+import { renderReview } from "../support/review-steps";
 
 const CHECK_INTERVAL_MS = 30_000;
 
@@ -87,4 +88,14 @@ test("goes back from a notification's sighting to the Alerts tab", async () => {
   await advanceTime(0);
 
   expect(getPathname()).toBe("/alerts");
+});
+
+test("closes Review when a notification is tapped", async () => {
+  const { device, getPathname } = await renderReview();
+
+  act(() => device.update({ tappedSightingId: "s1" }));
+  await advanceTime(0);
+
+  expect(getPathname()).toBe("/sightings/s1");
+  expect(screen.queryByText("Review 1 bottle", { includeHiddenElements: true })).toBeNull();
 });

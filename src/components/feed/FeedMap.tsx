@@ -3,9 +3,9 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { GroupLabel } from "@/components/GroupLabel";
-import { OfflineBanner } from "@/components/OfflineBanner";
 import { RetryNotice } from "@/components/RetryNotice";
 import { SightingsMap } from "@/components/sighting/SightingsMap";
+import { StaleDataNotice } from "@/components/StaleDataNotice";
 import { useFormatDistance } from "@/hooks/use-format-distance";
 import type { SightingsQuery } from "@/hooks/use-sightings";
 import type { FeedType } from "@/lib/api/generated";
@@ -36,14 +36,9 @@ export function FeedMap({ query, feedType }: FeedMapProps): ReactNode {
     // Scrolls only when large text or a small screen leaves the map its minimum height.
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.container}>
       <View style={styles.content}>
-        <OfflineBanner updatedAtMs={query.dataUpdatedAt} />
-        {query.isError && (
-          <RetryNotice
-            message="Couldn't update the map."
-            onRetry={() =>
-              void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch())
-            }
-          />
+        <StaleDataNotice query={query} errorMessage="Couldn't update the map." />
+        {query.isFetchNextPageError && (
+          <RetryNotice message="Couldn't load more." onRetry={() => void query.fetchNextPage()} />
         )}
         <Card isPadded={false} style={styles.mapCard}>
           <SightingsMap

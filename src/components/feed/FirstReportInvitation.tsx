@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { CardList } from "@/components/CardList";
@@ -10,6 +9,7 @@ import { StoreRow } from "@/components/store/StoreRow";
 import { useMe } from "@/hooks/use-me";
 import { useOrigin } from "@/hooks/use-origin";
 import { useNearbyStores } from "@/hooks/use-stores";
+import { useTabNavigation } from "@/hooks/use-tab-navigation";
 import type { BottleCategory } from "@/lib/api/generated";
 import { CATEGORY_LABELS } from "@/lib/bottle-facts";
 import { formatRadius } from "@/lib/format";
@@ -26,6 +26,7 @@ const NO_STORES_FACT: Fact = {
 
 export function FirstReportInvitation({ category }: { category?: BottleCategory }): ReactNode {
   const { radiusMi, units } = useMe();
+  const { openReport } = useTabNavigation();
   const query = useNearbyStores(useOrigin());
   const stores = getPageItems(query.data).slice(0, MAX_STORE_COUNT);
   const subject = category ? `Nothing in ${CATEGORY_LABELS[category]}` : "Nothing";
@@ -35,11 +36,7 @@ export function FirstReportInvitation({ category }: { category?: BottleCategory 
       <EmptyState
         title="Be the first to report"
         message={`${subject} spotted within ${formatRadius(radiusMi, units)} yet. One shelf photo starts the hunt.`}
-        action={{
-          label: "Report a find",
-          icon: "camera",
-          onPress: () => router.navigate("/report"),
-        }}
+        action={{ label: "Report a find", icon: "camera", onPress: openReport }}
       />
       {query.isLoading && <SkeletonList shape="row" count={3} />}
       {query.data && stores.length === 0 && <FactList facts={[NO_STORES_FACT]} />}

@@ -1,10 +1,8 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { OfflineBanner } from "@/components/OfflineBanner";
 import { QueryView } from "@/components/QueryView";
-import { RetryNotice } from "@/components/RetryNotice";
+import { StaleDataNotice } from "@/components/StaleDataNotice";
 import { useFeedHighlights, type FeedHighlights } from "@/hooks/use-feed";
-import { useIsOnline } from "@/hooks/use-is-online";
 import { useRefreshControl } from "@/hooks/use-refresh-control";
 import type { BottleCategory } from "@/lib/api/generated";
 import { spacing } from "@/theme/tokens";
@@ -14,7 +12,6 @@ import { FirstReportInvitation } from "./FirstReportInvitation";
 
 export function NearbyFeed({ category }: { category: BottleCategory | undefined }): ReactNode {
   const query = useFeedHighlights(category);
-  const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(query.refetch);
 
   function renderSections({
@@ -46,10 +43,7 @@ export function NearbyFeed({ category }: { category: BottleCategory | undefined 
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     >
-      {query.data && <OfflineBanner updatedAtMs={query.dataUpdatedAt} />}
-      {isOnline && query.isRefetchError && (
-        <RetryNotice message="Couldn't refresh these finds." onRetry={() => void query.refetch()} />
-      )}
+      {query.data && <StaleDataNotice query={query} errorMessage="Couldn't refresh these finds." />}
       <QueryView query={query} skeleton={<FeedSkeleton />}>
         {renderSections}
       </QueryView>

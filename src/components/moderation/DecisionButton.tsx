@@ -28,8 +28,6 @@ export function DecisionButton({
   }
 
   function cancelDecision(): void {
-    // The dialog shows a failure, so it stays open while the request is pending.
-    if (mutation.isPending) return;
     setIsConfirming(false);
     mutation.reset();
   }

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from "react";
-import { Keyboard } from "react-native";
 import { BottlePicker } from "@/components/bottle/BottlePicker";
 import { ConfirmDialog } from "@/components/ConfirmDialog";
 import { useAdapters } from "@/contexts/adapters-context";
@@ -19,7 +18,6 @@ export function AttachBarcodePicker({ upc, onDismiss }: AttachBarcodePickerProps
   const [bottle, setBottle] = useState<Bottle | null>(null);
 
   function selectBottle(selectedBottle: Bottle): void {
-    Keyboard.dismiss();
     attachment.reset();
     setBottle(selectedBottle);
   }

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { IconButton } from "@/components/IconButton";
 import { useAdapters } from "@/contexts/adapters-context";
 import { useBarcodeScan } from "@/hooks/use-barcode-scan";
+import { getErrorMessage } from "@/lib/api/api-error";
 import type { Tone } from "@/theme/tones";
 
 interface ScanBarcodeButtonProps {
@@ -18,7 +19,7 @@ export function ScanBarcodeButton({ onScan, tone }: ScanBarcodeButtonProps): Rea
       onSuccess: (upc) => {
         if (upc) onScan(upc);
       },
-      onError: (error) => toast.show(error.message),
+      onError: (error) => toast.show(getErrorMessage(error)),
     });
   }
 

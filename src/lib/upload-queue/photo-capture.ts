@@ -46,7 +46,9 @@ export async function capturePhoto(
 
     const takenAt = new Date().toISOString();
     await store.update({ pendingCapture: { ...capture, takenAt, sourceUri: photo.uri } });
-    const position = (await newPosition) ?? request.position;
+    // Android delivers no fix while the camera app is in front, so a second one may be needed.
+    const position =
+      (await newPosition) ?? (await adapters.location.getPosition()) ?? request.position;
     await enqueuePhoto(store, adapters, { ...capture, takenAt, position }, photo.uri);
     return capture.id;
   } finally {

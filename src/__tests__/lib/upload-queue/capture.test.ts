@@ -35,6 +35,15 @@ test("prefers a fix that arrives while the camera is open", async () => {
   expect(phone.getItems()).toMatchObject([{ position: { lat: 38.3, lng: -85.6 } }]);
 });
 
+test("takes another fix when none arrived while the camera was open", async () => {
+  const phone = await createTestPhone({ position: { lat: 38.3, lng: -85.6, accuracyMeters: 5 } });
+  jest.spyOn(phone.adapters.location, "getPosition").mockResolvedValueOnce(null);
+
+  await phone.capturePhoto();
+
+  expect(phone.getItems()).toMatchObject([{ position: { lat: 38.3, lng: -85.6 } }]);
+});
+
 test("queues nothing when the camera is cancelled", async () => {
   const phone = await createTestPhone({ nextPhotoUri: null });
 

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ChipRow } from "@/components/ChipRow";
@@ -15,6 +14,7 @@ import { Text } from "@/components/Text";
 import { UndoSnackbar } from "@/components/UndoSnackbar";
 import { useHuntActions } from "@/hooks/use-hunt-actions";
 import { useHuntItems } from "@/hooks/use-hunt-items";
+import { useTabNavigation } from "@/hooks/use-tab-navigation";
 import type { HuntItem, HuntStatus } from "@/lib/api/generated";
 import { getPageItems } from "@/lib/paging";
 import { spacing } from "@/theme/tokens";
@@ -35,11 +35,8 @@ function getRows(items: HuntItem[], filter: HuntFilter): HuntListRow[] {
   return [...huntingItems, "Bagged", ...baggedItems];
 }
 
-function openSearch(): void {
-  router.navigate("/search?focus=true");
-}
-
 export default function HuntScreen(): ReactNode {
+  const { startSearch } = useTabNavigation();
   const query = useHuntItems();
   const actions = useHuntActions();
   const [selectedFilter, setSelectedFilter] = useState<HuntFilter>("all");
@@ -111,7 +108,7 @@ export default function HuntScreen(): ReactNode {
               />
             )
           ) : (
-            <EmptyHunt onAdd={openSearch} />
+            <EmptyHunt onAdd={startSearch} />
           )
         }
         footer={
@@ -122,7 +119,7 @@ export default function HuntScreen(): ReactNode {
           )
         }
       />
-      {rows.length > 0 && <FloatingAddButton label="Add bottle" onPress={openSearch} />}
+      {rows.length > 0 && <FloatingAddButton label="Add bottle" onPress={startSearch} />}
       <UndoSnackbar
         action={actions.lastAction}
         onDismiss={actions.dismissLastAction}

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ChipRow } from "@/components/ChipRow";
@@ -14,6 +13,7 @@ import { SegmentedControl } from "@/components/SegmentedControl";
 import { TabHeader } from "@/components/TabHeader";
 import { useLeaderboard } from "@/hooks/use-leaderboard";
 import { useNow } from "@/hooks/use-now";
+import { useTabNavigation } from "@/hooks/use-tab-navigation";
 import { formatPeriodEnd, type LeaderboardPeriod, type LeaderboardScope } from "@/lib/leaderboard";
 import { getPageItems } from "@/lib/paging";
 import { spacing } from "@/theme/tokens";
@@ -32,6 +32,7 @@ const SCOPE_OPTIONS: { value: LeaderboardScope; label: string }[] = [
 export default function TopDogScreen(): ReactNode {
   const [period, setPeriod] = useState<LeaderboardPeriod>("week");
   const [scope, setScope] = useState<LeaderboardScope>("nearby");
+  const { openReport } = useTabNavigation();
   const now = useNow();
   const query = useLeaderboard(period, scope);
   const firstPage = query.data?.pages[0];
@@ -80,11 +81,7 @@ export default function TopDogScreen(): ReactNode {
             <EmptyState
               title="No top dog yet"
               message={`Nobody${scope === "nearby" ? " near you" : ""} has points yet. One report takes the lead.`}
-              action={{
-                label: "Report a find",
-                icon: "camera",
-                onPress: () => router.navigate("/report"),
-              }}
+              action={{ label: "Report a find", icon: "camera", onPress: openReport }}
             />
           )
         }
