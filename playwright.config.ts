@@ -66,7 +66,11 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     baseURL: APP_URL,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+      // The headless shell hints fonts by default, which spaces text unlike a phone.
+      args: ["--font-render-hinting=none"],
+    },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: "en-US",

@@ -14,7 +14,7 @@ const REASONS: Fact[] = [
   {
     icon: "bell-ring-outline",
     title: "Alerts near you",
-    text: "Hear when your bottles turn up close to you.",
+    text: "Hear when your bottles turn up.",
   },
   {
     icon: "store-check-outline",
