@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
+import { NO_BREAK_SPACE } from "@/lib/line-breaks";
 import { typography, type TextVariant } from "@/theme/typography";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
-const NO_BREAK_SPACE = "\u00A0";
 const CHEVRON_SIZE_RATIO = 0.9;
 
 /** A title whose last word is followed by a chevron, also when the title wraps. */

@@ -1,4 +1,5 @@
 const MAX_ONE_LINE_HANDLE_LENGTH = 11;
+export const NO_BREAK_SPACE = "\u00A0";
 const ZERO_WIDTH_SPACE = "\u200B";
 
 /** Lets a long handle wrap after an underscore or before a capital instead of inside a word. */

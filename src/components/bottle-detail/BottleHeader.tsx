@@ -37,6 +37,7 @@ export function BottleHeader({
         <Text
           variant={name.length < LONG_NAME_LENGTH ? "headlineMedium" : "titleLarge"}
           role="heading"
+          maxFontSizeMultiplier={1.4}
         >
           {name}
         </Text>
@@ -51,6 +52,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: "row", gap: spacing.lg },
   tile: {
     width: "28%",
+    maxHeight: 200,
     alignItems: "center",
     justifyContent: "center",
     paddingVertical: spacing.sm,

@@ -23,7 +23,7 @@ export function BottleSkeleton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  screen: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  screen: { gap: spacing.lg },
   header: { flexDirection: "row", alignItems: "flex-end", gap: spacing.lg },
   lines: { flex: 1, gap: spacing.md },
 });

@@ -75,11 +75,13 @@ export function SightingPhoto({ sighting: { photo, bottle } }: SightingPhotoProp
 const styles = StyleSheet.create({
   boxOutline: {
     position: "absolute",
-    inset: -spacing.sm,
+    // A box encloses only the matched text, and its label is larger.
+    insetInline: -spacing.sm,
+    insetBlock: -spacing.xl,
     borderWidth: 2.5,
     borderColor: brand.amber,
     borderRadius: radius.field,
     // The spread dims the rest of the photo.
-    boxShadow: `0 0 0 800px ${brand.black}66`,
+    boxShadow: `0 0 0 800px ${brand.black}4D`,
   },
 });

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { Badge } from "@/components/Badge";
 import { LinkTitle } from "@/components/LinkTitle";
 import { Text } from "@/components/Text";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { useNow } from "@/hooks/use-now";
 import type { SightingDetail } from "@/lib/api/generated";
 import { formatPrice, formatRelativeTime, joinDetails } from "@/lib/format";
@@ -15,6 +16,7 @@ import { PRESSED_OPACITY, spacing } from "@/theme/tokens";
 /** The bottle, its newest price, who saw each, and the sighting's badges. */
 export function SightingSummary({ sighting }: { sighting: SightingDetail }): ReactNode {
   const { bottle, priceCents, status, reporterId, reporterHandle } = sighting;
+  const isNarrow = useIsNarrow();
   const now = useNow();
   const reporterName = sighting.isOwn ? "you" : formatHunterName(reporterId, reporterHandle);
   const priceSource = sighting.confirmations.find(
@@ -25,7 +27,7 @@ export function SightingSummary({ sighting }: { sighting: SightingDetail }): Rea
 
   return (
     <View style={styles.summary}>
-      <View style={styles.columns}>
+      <View style={[styles.columns, !isNarrow && styles.row]}>
         <View style={styles.bottleColumn}>
           <Pressable
             role="link"
@@ -39,7 +41,7 @@ export function SightingSummary({ sighting }: { sighting: SightingDetail }): Rea
             {joinDetails([`Spotted by ${reporterName}`, formatRelativeTime(sighting.takenAt, now)])}
           </Text>
         </View>
-        <View style={styles.priceColumn}>
+        <View style={isNarrow ? styles.priceLine : styles.priceColumn}>
           {priceCents !== null && (
             <Text
               variant="priceLarge"
@@ -82,8 +84,15 @@ export function SightingSummary({ sighting }: { sighting: SightingDetail }): Rea
 
 const styles = StyleSheet.create({
   summary: { gap: 2, paddingHorizontal: spacing.xs },
-  columns: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  bottleColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 170, gap: spacing.xs },
+  columns: { gap: spacing.sm },
+  row: { flexDirection: "row", justifyContent: "space-between" },
+  bottleColumn: { flexShrink: 1, gap: spacing.xs },
+  priceLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: spacing.sm,
+  },
   priceColumn: { alignItems: "flex-end", gap: 2 },
   // The padding gives a 44-point target and the margin cancels its effect on the layout.
   link: { paddingVertical: spacing.sm, marginVertical: -spacing.sm },

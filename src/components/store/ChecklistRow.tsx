@@ -17,6 +17,7 @@ import { MIN_TOUCH_TARGET, MOTION_DURATION_MS, spacing } from "@/theme/tokens";
 
 /** The same before and after an answer, so that the name does not rewrap and move later rows. */
 const CONTROLS_WIDTH = 2 * MIN_TOUCH_TARGET + spacing.sm;
+const MAX_CONTROLS_SCALE = 1.4;
 
 const ANSWER_STYLES = {
   gone: { label: "Gone", icon: "close", tone: "stale" },
@@ -71,6 +72,7 @@ function AnswerControls({ sighting, answer, onAnswer }: ChecklistRowProps): Reac
 export function ChecklistRow(props: ChecklistRowProps): ReactNode {
   const { id, bottle, priceCents, lastConfirmedAt, isHunted } = props.sighting;
   const { fontScale } = useWindowDimensions();
+  const controlsScale = Math.min(Math.max(fontScale, 1), MAX_CONTROLS_SCALE);
   const isNarrow = useIsNarrow();
   const now = useNow();
   return (
@@ -82,7 +84,7 @@ export function ChecklistRow(props: ChecklistRowProps): ReactNode {
       ])}
       leading={!isNarrow && <BottleThumbnail bottle={bottle} width={40} height={52} />}
       trailing={
-        <View style={[styles.controls, { width: CONTROLS_WIDTH * Math.max(fontScale, 1) }]}>
+        <View style={[styles.controls, { width: CONTROLS_WIDTH * controlsScale }]}>
           <AnswerControls {...props} />
         </View>
       }

@@ -76,7 +76,7 @@ export function StoreChecklist({ store, refreshStore }: StoreChecklistProps): Re
       empty={
         <EmptyState
           title="Nothing spotted here yet"
-          message="You're here. Photograph a shelf to be the first."
+          message="Photograph a shelf to be the first."
         />
       }
     />

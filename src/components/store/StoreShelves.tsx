@@ -51,7 +51,7 @@ export function StoreShelves({ store, query, refreshStore }: StoreShelvesProps):
       empty={
         <EmptyState
           title="Nothing spotted here yet"
-          message="Stop by and photograph a shelf to be the first."
+          message="Stop by and be the first to report."
         />
       }
     />

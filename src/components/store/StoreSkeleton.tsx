@@ -14,6 +14,7 @@ export function StoreSkeleton(): ReactNode {
           <Skeleton width="45%" height={12} />
         </View>
       </View>
+      <Skeleton height={108} borderRadius={radius.card} />
       <Skeleton height={50} borderRadius={radius.full} />
       <Skeleton width="40%" height={20} />
       <SkeletonList count={3} />
@@ -22,7 +23,7 @@ export function StoreSkeleton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  screen: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  screen: { gap: spacing.lg },
   header: { flexDirection: "row", alignItems: "center", gap: 14 },
   lines: { flex: 1, gap: spacing.sm },
 });

@@ -34,7 +34,7 @@ export default function BottleScreen(): ReactNode {
   );
 
   return (
-    <Screen header={<DetailHeader actions={reportButton} />}>
+    <Screen header={<DetailHeader actions={reportButton} />} isScrollable={!bottleQuery.data}>
       <QueryView query={bottleQuery} skeleton={<BottleSkeleton />}>
         {(bottle) => (
           <BottleSightingList

@@ -27,7 +27,7 @@ export default function StoreScreen(): ReactNode {
   }
 
   return (
-    <Screen header={<DetailHeader />}>
+    <Screen header={<DetailHeader />} isScrollable={!storeQuery.data}>
       <QueryView query={storeQuery} skeleton={<StoreSkeleton />}>
         {(store) =>
           hasPrecisePosition && isAtStore(store) ? (
