@@ -7,7 +7,7 @@ import {
   requireUser,
   type AuthEnv,
 } from "./middleware/auth.middleware";
-import { limitBodySize } from "./middleware/body-limit.middleware";
+import { limitJsonBody, limitUploadBody, UPLOAD_PATHS } from "./middleware/body-limit.middleware";
 import { createErrorHandler, respondWithError } from "./middleware/error.middleware";
 import { logRequests } from "./middleware/request-log.middleware";
 import { throwValidationError } from "./middleware/validation.middleware";
@@ -36,7 +36,7 @@ export function createApp(context: Context): App {
       new ApiError("not_found", `no route matches ${c.req.method} ${c.req.path}`),
     ),
   );
-  app.use(logRequests(context.logger), limitBodySize);
+  app.use(logRequests(context.logger), limitJsonBody);
 
   // Each middleware guards every route that is registered after it.
   registerHealthRoutes(app, context);
@@ -46,6 +46,7 @@ export function createApp(context: Context): App {
   registerAccountRoutes(app, context);
 
   app.use(rejectSuspendedUser);
+  app.on("POST", UPLOAD_PATHS, limitUploadBody);
   registerSettingsRoutes(app, context);
   registerBlockRoutes(app, context);
   registerBottleRoutes(app, context);

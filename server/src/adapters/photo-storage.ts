@@ -1,7 +1,7 @@
 import { mkdir, readFile, rm, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 
-const PHOTO_SIZES = ["full", "thumbnail"] as const;
+export const PHOTO_SIZES = ["full", "thumbnail"] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
 
 export interface PhotoStorage {

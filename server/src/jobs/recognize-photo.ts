@@ -2,7 +2,7 @@ import type { Context } from "../context";
 import type { LabelRecognizer } from "../recognition/label-recognizer";
 import { getCatalogVersion, listCatalogBottles } from "../services/catalog-snapshot.service";
 import {
-  findUnreadPhoto,
+  findPendingPhoto,
   markRecognitionFailed,
   saveDetections,
 } from "../services/detection.service";
@@ -24,7 +24,7 @@ export function createRecognizePhotoJob(
   }
 
   return async (photoId, attemptNumber) => {
-    const photo = await findUnreadPhoto(context, photoId);
+    const photo = await findPendingPhoto(context, photoId);
     if (!photo) return;
     if (attemptNumber > MAX_ATTEMPT_COUNT) return markRecognitionFailed(context, photoId);
     await refreshCatalog();

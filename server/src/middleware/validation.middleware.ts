@@ -1,3 +1,4 @@
+import { inspect } from "node:util";
 import type { z } from "zod";
 import { ApiError } from "../api-error";
 
@@ -32,7 +33,8 @@ export function throwValidationError(result: ValidationResult): undefined {
   if (!issue) throw result.error;
   const field = issue.path.join(".");
   const value = issue.path.reduce<unknown>((parent, key) => Object(parent)[key], result.data);
-  const quotedValue = String(JSON.stringify(value)).slice(0, MAX_QUOTED_VALUE_LENGTH);
+  // Unlike JSON.stringify, inspect does not overflow the stack on a deeply nested value.
+  const quotedValue = inspect(value, { breakLength: Infinity }).slice(0, MAX_QUOTED_VALUE_LENGTH);
   throw new ApiError("invalid_input", `${field || "request"} is ${quotedValue}: ${issue.message}`, {
     field: field || undefined,
     message: issue.code === "custom" ? issue.message : FIELD_MESSAGES[String(issue.path.at(-1))],

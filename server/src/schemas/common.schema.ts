@@ -3,14 +3,20 @@ import { API_ERRORS } from "../api-error";
 
 const DEFAULT_PAGE_SIZE = 30;
 const MAX_PAGE_SIZE = 100;
+const COORDINATE_DECIMAL_COUNT = 15;
 
 export const MAX_RADIUS_MI = 50;
 
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 export const timestampSchema = z.date().openapi({ type: "string", format: "date-time" });
-export const latSchema = z.number().min(-90).max(90);
-export const lngSchema = z.number().min(-180).max(180);
+/** PostgreSQL raises an underflow error for a distance from a coordinate such as 1e-200. */
+function roundCoordinate(degrees: number): number {
+  return Number(degrees.toFixed(COORDINATE_DECIMAL_COUNT));
+}
+
+export const latSchema = z.number().min(-90).max(90).overwrite(roundCoordinate);
+export const lngSchema = z.number().min(-180).max(180).overwrite(roundCoordinate);
 export const positionSchema = z.object({ lat: latSchema, lng: lngSchema });
 export const radiusMiSchema = z.int().min(1).max(MAX_RADIUS_MI).openapi("RadiusMi");
 export const priceCentsSchema = z.int().min(100).max(10_000_000).openapi("PriceCents");

@@ -7,8 +7,10 @@ import {
   timestampSchema,
 } from "./common.schema";
 
+export const PERIOD_NAMES = ["week", "month", "all"] as const;
+
 export const leaderboardQuerySchema = pageQuerySchema.extend({
-  period: z.enum(["week", "month", "all"]).default("week"),
+  period: z.enum(PERIOD_NAMES).default("week"),
   scope: z.enum(["nearby", "all"]).default("all"),
 });
 export type LeaderboardQuery = z.infer<typeof leaderboardQuerySchema>;

@@ -1,4 +1,5 @@
 import { z } from "@hono/zod-openapi";
+import { PHOTO_SIZES } from "../adapters/photo-storage";
 import { PHOTO_MODES } from "../recognition/label-recognizer";
 import { bottleSchema } from "./bottle.schema";
 import { acceptNumericText, idSchema, latSchema, lngSchema } from "./common.schema";
@@ -64,5 +65,5 @@ export const photoSchema = z
 export type Photo = z.infer<typeof photoSchema>;
 
 export const photoImageQuerySchema = z.object({
-  size: z.enum(["full", "thumbnail"]).default("full"),
+  size: z.enum(PHOTO_SIZES).default("full"),
 });

@@ -3,15 +3,18 @@ import { z } from "@hono/zod-openapi";
 const MAX_QUERY_LENGTH = 100;
 
 const RESALE_PATTERNS = [
-  /https?:|www\.|\w\.(?:com|net|org|io|me|ly|gg|app|shop|store|biz|info|xyz)\b|\.[a-z]{2,}\//i,
+  /https?:|www\.|\w\.(?:com|net|org|us|io|me|ly|gg|app|shop|store|biz|info|xyz)\b|\.[a-z]{2,}\//i,
   /\S@\S+\.\S|(?:^|\s)@\w/,
   /(?<!\d)\(?\d{3}\)?[\s.-]*\d{3}[\s.-]*\d{4}|\b\d{3}-\d{4}\b/,
-  /\b(?:for|4)[\s_-]*sale\b/i,
+  /(?<![a-z\d])(?:for|4)[\s_.-]*sale(?![a-z])/i,
 ];
 
 function hasResaleText(text: string): boolean {
-  const visibleText = text.normalize("NFKC").replace(/\p{Cf}/gu, "");
-  return RESALE_PATTERNS.some((pattern) => pattern.test(visibleText));
+  const normalizedText = text
+    .normalize("NFKC")
+    .replace(/\p{Cf}/gu, "")
+    .replace(/\p{Pd}/gu, "-");
+  return RESALE_PATTERNS.some((pattern) => pattern.test(normalizedText));
 }
 
 function createTextSchema(maxLength: number): z.ZodString {

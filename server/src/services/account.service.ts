@@ -1,3 +1,4 @@
+import { ApiError } from "../api-error";
 import { runTransaction, type Context } from "../context";
 import type { Position } from "../database/geography";
 import { acquireKeyLocks } from "../database/locks";
@@ -25,7 +26,7 @@ export function updateSettings(
       .set({ ...settings, homeAreaName })
       .where("id", "=", user.id)
       .returningAll()
-      .executeTakeFirstOrThrow();
+      .executeTakeFirstOrThrow(() => new ApiError("unauthorized", `user ${user.id} was deleted`));
     if (newHome) await movePointTotals(transaction, user.id, newHome);
     return formatUser(row);
   });
@@ -54,6 +55,14 @@ export async function registerPushToken(
 ): Promise<void> {
   await runTransaction(context, async ({ database }) => {
     await acquireKeyLocks(database, [`push-token:${pushToken}`]);
+    // Both users in id order, and FOR UPDATE, which changing a unique column requires.
+    await database
+      .selectFrom("users")
+      .select("id")
+      .where((eb) => eb("id", "=", userId).or("pushToken", "=", pushToken))
+      .orderBy("id")
+      .forUpdate()
+      .execute();
     await database
       .updateTable("users")
       .set({ pushToken: null })

@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from "kysely";
 import { ApiError } from "../api-error";
-import type { Context } from "../context";
+import { runTransaction, type Context } from "../context";
 import { fetchPage } from "../database/paging";
 import type { Page, PageQuery } from "../schemas/common.schema";
 import type { Hunter } from "../schemas/user.schema";
@@ -70,12 +70,15 @@ export async function blockUser(
   userId: string,
   blockedUserId: string,
 ): Promise<void> {
-  await assertOtherUser(context, userId, blockedUserId);
-  await context.database
-    .insertInto("blocks")
-    .values({ userId, blockedUserId, createdAt: context.clock.now() })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  // The transaction's write lock keeps the other user from being deleted between the statements.
+  await runTransaction(context, async (transaction) => {
+    await assertOtherUser(transaction, userId, blockedUserId);
+    await transaction.database
+      .insertInto("blocks")
+      .values({ userId, blockedUserId, createdAt: context.clock.now() })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  });
 }
 
 export async function unblockUser(

@@ -5,8 +5,7 @@ import { formatISO } from "date-fns/formatISO";
 import { startOfDay } from "date-fns/startOfDay";
 import { startOfISOWeek } from "date-fns/startOfISOWeek";
 import { startOfMonth } from "date-fns/startOfMonth";
-
-export const PERIOD_NAMES = ["week", "month", "all"] as const;
+import type { PERIOD_NAMES } from "../schemas/leaderboard.schema";
 
 interface Period {
   /** Such as "week:2027-01-04". */

@@ -6,6 +6,7 @@ import type { ConfirmationResult, NewConfirmation } from "../schemas/sighting.sc
 import { awardPoints } from "./point.service";
 import { getSightingDetail } from "./sighting-detail.service";
 import {
+  createOwnSightingError,
   createSightingNotFoundError,
   getCurrentStatus,
   lockSighting,
@@ -29,9 +30,7 @@ export async function findConfirmationError(
   sighting: SightingRow,
   { userId, observedAt }: Observation,
 ): Promise<ApiError | null> {
-  if (sighting.userId === userId) {
-    return new ApiError("own_sighting", `sighting ${sighting.id} belongs to the current user`);
-  }
+  if (sighting.userId === userId) return createOwnSightingError(sighting.id);
   const { previousObservedAt } = await database
     .selectFrom("confirmations")
     .select(sql<Date | null>`max(observed_at)`.as("previousObservedAt"))

@@ -5,7 +5,7 @@ import { MAX_DETECTION_COUNT, type Photo } from "../schemas/photo.schema";
 import type { ReportItem } from "../schemas/report.schema";
 import { getBottles, resolveBottleIds } from "./bottle.service";
 
-export function findUnreadPhoto(
+export function findPendingPhoto(
   { database }: Context,
   photoId: string,
 ): Promise<{ storageKey: string; mode: PhotoMode } | undefined> {

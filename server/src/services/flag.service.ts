@@ -2,7 +2,12 @@ import { ApiError } from "../api-error";
 import { runTransaction, type Context } from "../context";
 import type { FlagReason } from "../database/generated/schema";
 import { enforceRateLimit } from "./rate-limit.service";
-import { createSightingNotFoundError, hideSighting, lockSighting } from "./sighting-status.service";
+import {
+  createOwnSightingError,
+  createSightingNotFoundError,
+  hideSighting,
+  lockSighting,
+} from "./sighting-status.service";
 
 const AUTO_HIDE_FLAG_COUNT = 3;
 
@@ -17,9 +22,7 @@ export async function flagSighting(
     const { database, clock } = transaction;
     const sighting = await lockSighting(transaction, sightingId);
     if (sighting.status === "hidden") throw createSightingNotFoundError(sightingId);
-    if (sighting.userId === userId) {
-      throw new ApiError("own_sighting", `sighting ${sightingId} belongs to the current user`);
-    }
+    if (sighting.userId === userId) throw createOwnSightingError(sightingId);
     await database
       .insertInto("flags")
       .values({ sightingId, userId, reason, createdAt: clock.now() })

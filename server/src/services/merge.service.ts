@@ -7,6 +7,7 @@ import type { Page, PageQuery } from "../schemas/common.schema";
 import type { MergeRequest, MergeSummary } from "../schemas/moderation.schema";
 import { resolveBottleId, selectBottle } from "./bottle.service";
 import { refreshMedianPrice } from "./price.service";
+import { getExpiryCutoff } from "./sighting-status.service";
 
 /** The bottles that users created, newest first: where most duplicates come from. */
 export async function listUserBottles(
@@ -61,18 +62,21 @@ async function deleteDuplicateHuntItems(
   `.execute(database);
 }
 
+/** An expired sighting counts as the older one, even while its stored status is still active. */
 async function supersedeOlderSightings(
-  { database }: Context,
+  context: Context,
   { sourceId, targetId }: MergeRequest,
 ): Promise<void> {
+  const expiryCutoff = getExpiryCutoff(context);
   await sql`
     update sightings as older set status = 'gone', superseded_by_id = newer.id
     from sightings as newer
     where older.bottle_id in (${sourceId}, ${targetId}) and older.status = 'active'
       and newer.bottle_id in (${sourceId}, ${targetId}) and newer.status = 'active'
       and newer.store_id = older.store_id
-      and (newer.taken_at, newer.id) > (older.taken_at, older.id)
-  `.execute(database);
+      and (newer.last_confirmed_at > ${expiryCutoff}, newer.taken_at, newer.id)
+        > (older.last_confirmed_at > ${expiryCutoff}, older.taken_at, older.id)
+  `.execute(context.database);
 }
 
 async function moveBottleRows(transaction: Context, request: MergeRequest): Promise<MergeSummary> {

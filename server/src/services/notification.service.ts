@@ -31,12 +31,12 @@ export async function composeNotifications<Batch extends { sightingIds: string[]
     if (!rarest) return [];
     const subject =
       others.length > 0 ? `${rarest.bottleName} and ${others.length} more` : rarest.bottleName;
-    const offer = rarest.priceCents
+    const priceText = rarest.priceCents
       ? DOLLAR_FORMAT.format(rarest.priceCents / 100)
       : "On the shelf";
     const notification = {
       title: `${subject} spotted`,
-      body: `${offer} at ${rarest.storeName}`,
+      body: `${priceText} at ${rarest.storeName}`,
       sightingId: rarest.id,
     };
     return { batch, notification };

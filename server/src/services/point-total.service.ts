@@ -3,7 +3,8 @@ import { sql, type Selectable } from "kysely";
 import type { Context } from "../context";
 import type { PointTotals } from "../database/generated/schema";
 import type { Position } from "../database/geography";
-import { getPeriod, PERIOD_NAMES } from "./calendar";
+import { PERIOD_NAMES } from "../schemas/leaderboard.schema";
+import { getPeriod } from "./calendar";
 import { getHome } from "./viewer";
 
 export const GRID_CELL_DEGREES = 0.25;

@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 import { addHours } from "date-fns/addHours";
-import { sql } from "kysely";
 import type { Context } from "../context";
 import { isWithinRadius, METERS_PER_MILE } from "../database/geography";
 import type { ReportItem, ReportOutcome } from "../schemas/report.schema";
@@ -12,6 +11,7 @@ import type { Contribution } from "./point.service";
 import {
   getCurrentStatus,
   isActive,
+  lockLatestSighting,
   supersedeSighting,
   type SightingRow,
 } from "./sighting-status.service";
@@ -29,28 +29,6 @@ export interface ItemResult {
   sightingId: string;
   outcome: ReportOutcome;
   pointKinds: Contribution["kind"][];
-}
-
-function lockLatestSighting(
-  { database }: Context,
-  storeId: string,
-  bottleId: string,
-): Promise<(SightingRow & { lastObservedAt: Date }) | undefined> {
-  const lastObservedAt = sql<Date>`greatest(
-    taken_at, (select max(observed_at) from confirmations where sighting_id = sightings.id)
-  )`;
-  return database
-    .selectFrom("sightings")
-    .selectAll()
-    .select(lastObservedAt.as("lastObservedAt"))
-    .where("storeId", "=", storeId)
-    .where("bottleId", "=", bottleId)
-    .where("status", "!=", "hidden")
-    .orderBy(sql`status = 'active'`, "desc")
-    .orderBy("takenAt", "desc")
-    .limit(1)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
 }
 
 async function isFirstInArea(context: Context, store: Store, bottleId: string): Promise<boolean> {

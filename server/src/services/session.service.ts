@@ -35,6 +35,15 @@ export function formatUser(row: Selectable<Users>): User {
   };
 }
 
+export async function findUserByEmail({ database }: Context, email: string): Promise<User | null> {
+  const row = await database
+    .selectFrom("users")
+    .selectAll()
+    .where("email", "=", email)
+    .executeTakeFirst();
+  return row ? formatUser(row) : null;
+}
+
 /** Starts a full session for a user, or a short one that can only create the e-mail's account. */
 export async function createSession(
   { database, clock }: Context,

@@ -32,7 +32,11 @@ export function createSightingNotFoundError(sightingId: string): ApiError {
   return new ApiError("sighting_not_found", `sighting ${sightingId} does not exist or is hidden`);
 }
 
-/** Locks the sighting's bottle, which guards all of that bottle's sightings, and then its row. */
+export function createOwnSightingError(sightingId: string): ApiError {
+  return new ApiError("own_sighting", `sighting ${sightingId} belongs to the current user`);
+}
+
+/** Locks the sighting's bottle against other requests, and then its row against the expiry job. */
 export async function lockSighting(
   { database }: Context,
   sightingId: string,
@@ -43,6 +47,37 @@ export async function lockSighting(
   );
   await acquireKeyLocks(database, [bottleId]);
   return query.forNoKeyUpdate().executeTakeFirstOrThrow();
+}
+
+/** The active sighting of a bottle at a store, or else the newest gone one. */
+export function lockLatestSighting(
+  { database }: Context,
+  storeId: string,
+  bottleId: string,
+): Promise<(SightingRow & { lastObservedAt: Date }) | undefined> {
+  const lastObservedAt = sql<Date>`greatest(
+    taken_at, (select max(observed_at) from confirmations where sighting_id = sightings.id)
+  )`;
+  return database
+    .selectFrom("sightings")
+    .selectAll()
+    .select(lastObservedAt.as("lastObservedAt"))
+    .where("storeId", "=", storeId)
+    .where("bottleId", "=", bottleId)
+    .where("status", "!=", "hidden")
+    .orderBy(sql`status = 'active'`, "desc")
+    .orderBy("takenAt", "desc")
+    .limit(1)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+async function reactivateSighting({ database }: Context, sightingId: string): Promise<void> {
+  await database
+    .updateTable("sightings")
+    .set({ status: "active", supersededById: null })
+    .where("id", "=", sightingId)
+    .execute();
 }
 
 export async function supersedeSighting(
@@ -68,30 +103,30 @@ export async function hideSighting(
     .set({ status: "hidden", hiddenReason, statusBeforeHidden })
     .where("id", "=", sighting.id)
     .execute();
+  if (sighting.status === "active") {
+    // Otherwise one user could remove any day-old sighting by reporting the bottle and withdrawing.
+    const previous = await lockLatestSighting(transaction, sighting.storeId, sighting.bottleId);
+    if (previous?.supersededById === sighting.id)
+      await reactivateSighting(transaction, previous.id);
+  }
   await refreshMedianPrice(transaction, sighting.bottleId);
   await setPointsRevoked(transaction, sighting.id, true);
 }
 
-/** Undoes `hideSighting`. If the bottle was reported at the store meanwhile, the newer stays active. */
+/** Undoes `hideSighting`. Of it and a sighting reported meanwhile, the newer supersedes the older. */
 export async function restoreSighting(transaction: Context, sighting: SightingRow): Promise<void> {
-  const { database } = transaction;
-  const updateSighting = database.updateTable("sightings").where("id", "=", sighting.id);
-  await updateSighting
+  const other = await lockLatestSighting(transaction, sighting.storeId, sighting.bottleId);
+  await transaction.database
+    .updateTable("sightings")
     .set({ status: "gone", hiddenReason: null, statusBeforeHidden: null })
+    .where("id", "=", sighting.id)
     .execute();
   if (sighting.statusBeforeHidden === "active") {
-    const other = await database
-      .selectFrom("sightings")
-      .select(["id", "takenAt", "status"])
-      .where("storeId", "=", sighting.storeId)
-      .where("bottleId", "=", sighting.bottleId)
-      .where("status", "=", "active")
-      .executeTakeFirst();
     if (other && other.takenAt >= sighting.takenAt) {
       await supersedeSighting(transaction, sighting.id, other.id);
     } else {
-      if (other) await supersedeSighting(transaction, other.id, sighting.id);
-      await updateSighting.set({ status: "active" }).execute();
+      if (other?.status === "active") await supersedeSighting(transaction, other.id, sighting.id);
+      await reactivateSighting(transaction, sighting.id);
     }
   }
   await refreshMedianPrice(transaction, sighting.bottleId);

@@ -5,7 +5,7 @@ import type { Context } from "../context";
 import type { SignIn } from "../schemas/user.schema";
 import { computeHmac } from "./hmac";
 import { enforceRateLimit } from "./rate-limit.service";
-import { createSession, formatUser } from "./session.service";
+import { createSession, findUserByEmail } from "./session.service";
 
 const CODE_LENGTH = 6;
 const CODE_LIFETIME_MINUTES = 10;
@@ -35,6 +35,8 @@ export async function sendSignInCode(
   await enforceRateLimit(context, "codesPerIpAddress", ipAddress);
   await enforceRateLimit(context, "codesPerEmail", email);
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
+  // Mailed before it is stored, so that a failure leaves the previous code valid.
+  await mailCode(context, email, code);
   const row = {
     emailHash: computeHmac(context, email),
     codeHash: computeHmac(context, `${email}:${code}`),
@@ -47,7 +49,6 @@ export async function sendSignInCode(
     .values(row)
     .onConflict((conflict) => conflict.column("emailHash").doUpdateSet(row))
     .execute();
-  await mailCode(context, email, code);
 }
 
 async function consumeCode(context: Context, email: string, code: string): Promise<void> {
@@ -85,14 +86,10 @@ export async function verifySignInCode(
   code: string,
 ): Promise<SignIn> {
   await consumeCode(context, email, code);
-  const row = await context.database
-    .selectFrom("users")
-    .selectAll()
-    .where("email", "=", email)
-    .executeTakeFirst();
+  const user = await findUserByEmail(context, email);
   const sessionToken = await createSession(
     context,
-    row ? { userId: row.id } : { signUpEmail: email },
+    user ? { userId: user.id } : { signUpEmail: email },
   );
-  return { sessionToken, user: row ? formatUser(row) : null };
+  return { sessionToken, user };
 }

@@ -2,7 +2,7 @@ import { ApiError } from "../api-error";
 import { runTransaction, type Context } from "../context";
 import type { NewUser, User } from "../schemas/user.schema";
 import { getCalendarDate } from "./calendar";
-import { formatUser, hashSessionToken } from "./session.service";
+import { findUserByEmail, hashSessionToken } from "./session.service";
 
 const MINIMUM_AGE_YEARS = 21;
 const RESERVED_HANDLES = ["former_hunter", "blocked_hunter"];
@@ -45,23 +45,20 @@ export async function createAccount(
   });
   if (RESERVED_HANDLES.includes(handle.toLowerCase())) throw handleTakenError;
 
-  return runTransaction(context, async ({ database }) => {
+  return runTransaction(context, async (transaction) => {
+    const { database } = transaction;
     await database
       .insertInto("users")
       .values({ email, handle, birthDate, createdAt })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
-    const row = await database
-      .selectFrom("users")
-      .selectAll()
-      .where("email", "=", email)
-      .executeTakeFirst();
-    if (!row) throw handleTakenError;
+    const user = await findUserByEmail(transaction, email);
+    if (!user) throw handleTakenError;
     await database
       .updateTable("sessions")
-      .set({ userId: row.id, signUpEmail: null, expiresAt: null })
+      .set({ userId: user.id, signUpEmail: null, expiresAt: null })
       .where("tokenHash", "=", tokenHash)
       .execute();
-    return formatUser(row);
+    return user;
   });
 }

@@ -82,7 +82,7 @@ describe("another user's data", () => {
     };
   });
 
-  function fillPath(path: string) {
+  function interpolatePath(path: string) {
     return path.replace(/:(\w+)/, (_match, name) => ids[name] ?? "");
   }
 
@@ -96,7 +96,7 @@ describe("another user's data", () => {
     ["PATCH", "/sightings/:sighting", 403, { priceCents: 100 }],
     ["DELETE", "/sightings/:sighting", 403, undefined],
   ])("%s %s gets status %i", async (method, path, expectedStatus, payload) => {
-    expect((await otherUser.sendRequest(method, fillPath(path), payload)).status).toBe(
+    expect((await otherUser.sendRequest(method, interpolatePath(path), payload)).status).toBe(
       expectedStatus,
     );
   });
@@ -124,7 +124,7 @@ describe("another user's data", () => {
     "/sightings/:confirmed",
     "/leaderboard?scope=nearby",
   ])("%s names them without their e-mail, birth date or coordinates", async (path) => {
-    const responseText = JSON.stringify((await otherUser.get(fillPath(path))).body);
+    const responseText = JSON.stringify((await otherUser.get(interpolatePath(path))).body);
 
     expect(responseText).toContain(owner.handle);
     expect(responseText).not.toMatch(/owner@|1988-04-17|38\.254321|38\.251234/);

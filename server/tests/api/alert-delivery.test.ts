@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, test } from "vitest";
 import {
   createHunterOf,
+  createModerator,
   listItems,
   repeatConcurrently,
   sendConfirmation,
@@ -84,6 +85,26 @@ test("does not alert a user with alerts off", async () => {
   expect(await countAlerts(hunter)).toBe(0);
 });
 
+test("does not push to a suspended user", async () => {
+  const hunter = await createHunterOf([bottle]);
+  await (await createModerator()).put(`/moderation/suspensions/${hunter.id}`);
+
+  await createTestSighting({ bottle });
+  await server.runJobs();
+
+  expect(server.pushSender.pushes).toEqual([]);
+});
+
+test("does not push a sighting that was withdrawn before the job ran", async () => {
+  await createHunterOf([bottle]);
+  const { id, reporter } = await createTestSighting({ bottle });
+
+  await reporter.delete(`/sightings/${id}`);
+  await server.runJobs();
+
+  expect(server.pushSender.pushes).toEqual([]);
+});
+
 test("does not alert the reporter", async () => {
   const reporter = await createHunterOf([bottle]);
 
@@ -109,7 +130,7 @@ test.each([
 );
 
 describe("for a hunter who started after the report", () => {
-  let sighting: { id: string };
+  let sighting: Awaited<ReturnType<typeof createTestSighting>>;
   let hunter: TestUser;
 
   beforeEach(async () => {
@@ -120,6 +141,12 @@ describe("for a hunter who started after the report", () => {
 
   test("two reconfirmations give one alert", async () => {
     await repeatConcurrently(2, () => sendConfirmation(sighting));
+
+    expect(await countAlerts(hunter)).toBe(1);
+  });
+
+  test("a duplicate report gives one", async () => {
+    await createTestSighting({ bottle, store: sighting.store });
 
     expect(await countAlerts(hunter)).toBe(1);
   });
@@ -190,4 +217,15 @@ describe("a shelf with three of a user's bottles", () => {
   test("makes one local notification with the same text", async () => {
     expect(await listItems(hunter, "/notifications?after=0")).toMatchObject([EXPECTED_TEXT]);
   });
+});
+
+test("names the bottle marked Rare when none is allocated", async () => {
+  const rareBottle = await createTestBottle({ name: "Weller 12 Year" });
+  await createHunterOf([bottle, rareBottle]);
+  const items = [{ bottleId: bottle.id }, { bottleId: rareBottle.id, isRare: true }];
+
+  await submitTestReport(await createTestUser(), { store: await createTestStore(), items });
+  await server.runJobs();
+
+  expect(server.pushSender.pushes).toMatchObject([{ title: "Weller 12 Year and 1 more spotted" }]);
 });

@@ -15,6 +15,15 @@ test("corrects the price", async () => {
   expect((await sighting.reporter.patch(path, { priceCents: 4490 })).body.priceCents).toBe(4490);
 });
 
+test("updates the bottle's median", async () => {
+  await createTestSighting({ bottle: sighting.bottle, priceCents: 4000 });
+  await createTestSighting({ bottle: sighting.bottle, priceCents: 6000 });
+
+  const response = await sighting.reporter.patch(path, { priceCents: 4490 });
+
+  expect(response.body.bottle.medianPriceCents).toBe(4490);
+});
+
 test("keeps showing a newer price that another user saw", async () => {
   await createTestSighting({ bottle: sighting.bottle, store: sighting.store, priceCents: 4999 });
 

@@ -21,7 +21,10 @@ beforeEach(async () => {
   user = await createTestUser();
 });
 
-async function reportAgain({ reporter = user, takenAt = server.clock.now().toISOString() } = {}) {
+async function submitDuplicate({
+  reporter = user,
+  takenAt = server.clock.now().toISOString(),
+} = {}) {
   const items = [{ bottleId: sighting.bottle.id, priceCents: 4500 }];
   return (await submitTestReport(reporter, { store: sighting.store, items, takenAt })).body;
 }
@@ -32,7 +35,7 @@ test.each([
 ])("a report %o later is %s, for %i points", async (delay, outcome, pointsEarned) => {
   server.clock.advanceTime(delay);
 
-  expect(await reportAgain()).toMatchObject({ pointsEarned, items: [{ outcome }] });
+  expect(await submitDuplicate()).toMatchObject({ pointsEarned, items: [{ outcome }] });
 });
 
 test("starts the 24 hours at the sighting's photo, not its last confirmation", async () => {
@@ -40,11 +43,11 @@ test("starts the 24 hours at the sighting's photo, not its last confirmation", a
   await sendConfirmation(sighting);
   server.clock.advanceTime({ hours: 5 });
 
-  expect((await reportAgain()).items[0].outcome).toBe("created");
+  expect((await submitDuplicate()).items[0].outcome).toBe("created");
 });
 
 test("gives no points for the reporter's own duplicate", async () => {
-  expect(await reportAgain({ reporter: sighting.reporter })).toMatchObject({
+  expect(await submitDuplicate({ reporter: sighting.reporter })).toMatchObject({
     pointsEarned: 0,
     items: [{ sightingId: sighting.id, outcome: "already_reported" }],
   });
@@ -54,11 +57,11 @@ test("applies the 12-hour confirmation limit to duplicates", async () => {
   await sendConfirmation(sighting, { user });
   server.clock.advanceTime({ hours: 11 });
 
-  expect((await reportAgain()).items[0].outcome).toBe("already_reported");
+  expect((await submitDuplicate()).items[0].outcome).toBe("already_reported");
 });
 
 test("shows the duplicate's price and who saw it", async () => {
-  await reportAgain();
+  await submitDuplicate();
 
   expect(await getSighting(user, sighting)).toMatchObject({
     priceCents: 4500,
@@ -80,10 +83,10 @@ test("creates the rest of a shelf that holds a duplicate", async () => {
 
 test("points a superseded sighting at the newest one", async () => {
   server.clock.advanceTime({ hours: 25 });
-  await reportAgain();
+  await submitDuplicate();
   server.clock.advanceTime({ hours: 25 });
 
-  const { items } = await reportAgain();
+  const { items } = await submitDuplicate();
 
   expect(await getSighting(user, sighting)).toMatchObject({
     status: "gone",
@@ -92,7 +95,7 @@ test("points a superseded sighting at the newest one", async () => {
 });
 
 test("ignores a photo older than the sighting", async () => {
-  const { items } = await reportAgain({ takenAt: server.clock.getTimeAgo({ minutes: 1 }) });
+  const { items } = await submitDuplicate({ takenAt: server.clock.getTimeAgo({ minutes: 1 }) });
 
   expect(items[0].outcome).toBe("already_reported");
 });
@@ -104,7 +107,7 @@ describe("after the sighting is marked gone", () => {
   });
 
   test("ignores a photo from before that", async () => {
-    const { items } = await reportAgain({ takenAt: server.clock.getTimeAgo({ hours: 1 }) });
+    const { items } = await submitDuplicate({ takenAt: server.clock.getTimeAgo({ hours: 1 }) });
 
     expect(items[0].outcome).toBe("already_reported");
   });
@@ -112,6 +115,6 @@ describe("after the sighting is marked gone", () => {
   test("creates a new sighting for a restock", async () => {
     server.clock.advanceTime({ hours: 1 });
 
-    expect((await reportAgain()).items[0].outcome).toBe("created");
+    expect((await submitDuplicate()).items[0].outcome).toBe("created");
   });
 });

@@ -1,4 +1,5 @@
 import { beforeEach, expect, test } from "vitest";
+import { insertBottles } from "../../src/catalog/insert-bottles";
 import { createHunterOf, listIds, listItems, repeatConcurrently } from "../support/actions";
 import {
   createTestBottle,
@@ -22,6 +23,18 @@ beforeEach(async () => {
   itemPath = `/hunt-items/${response.body.id}`;
 });
 
+async function insertHuntItems(itemCount: number) {
+  const product = { source: "bundled", brand: "Test", category: "rye" } as const;
+  const bottles = await insertBottles(
+    server.database,
+    Array.from({ length: itemCount }, (_, index) => ({ ...product, name: `Batch ${index}` })),
+  );
+  await server.database
+    .insertInto("huntItems")
+    .values(bottles.map(({ id }) => ({ bottleId: id, userId: user.id, createdAt: START_TIME })))
+    .execute();
+}
+
 test("adds a bottle as hunting", async () => {
   expect((await user.get("/hunt-items")).body).toMatchObject({
     items: [{ bottleId: bottle.id, status: "hunting", latestSighting: null }],
@@ -34,6 +47,17 @@ test("rejects the same bottle again", async () => {
   const response = await user.post("/hunt-items", { bottleId: bottle.id });
 
   expect(response.body.error.message).toBe("Already on your list");
+});
+
+test.each([
+  [999, undefined],
+  [1000, "hunt_list_full"],
+])("adding to a list of %i gives the error %s", async (itemCount, expectedCode) => {
+  await insertHuntItems(itemCount - 1);
+
+  const response = await user.post("/hunt-items", { bottleId: (await createTestBottle()).id });
+
+  expect(response.body.error?.code).toBe(expectedCode);
 });
 
 test("records when an item is bagged", async () => {

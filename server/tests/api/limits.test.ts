@@ -12,6 +12,12 @@ function requestCodeFrom(
   return createApiClient(options).post("/auth/code", { email });
 }
 
+function scanEmptyFile(user: TestUser) {
+  const form = new FormData();
+  form.set("file", new File([], "barcode.jpg"));
+  return user.post("/barcode-scans", form);
+}
+
 function countRateLimited(responses: { status: number }[]) {
   return responses.filter((response) => response.status === 429).length;
 }
@@ -69,6 +75,12 @@ test.each([
       user.post("/bottles", { name: "Copper Hollow", brand: "Copper Hollow", category: "rye" }),
   ],
   [
+    "barcodes",
+    60,
+    (user: TestUser) => user.post(`/bottles/${randomUUID()}/barcodes`, { upc: "012345678905" }),
+  ],
+  ["barcode scans", 300, scanEmptyFile],
+  [
     "typed stores",
     60,
     (user: TestUser) =>
@@ -110,4 +122,40 @@ test.each([
   const response = await server.app.request(path, { method, headers, body: "{" });
 
   expect(await response.json()).toMatchObject({ error: { code: "invalid_input" } });
+});
+
+test("gives a typed error for deeply nested JSON", async () => {
+  const response = await server.app.request("/auth/code", {
+    method: "POST",
+    headers: { "Content-Type": "application/json" },
+    body: `{"email":${"[".repeat(8000)}${"]".repeat(8000)}}`,
+  });
+
+  expect(await response.json()).toMatchObject({ error: { code: "invalid_input" } });
+});
+
+test("does not read the body of an upload without a session", async () => {
+  const request = new Request("http://localhost/photos", { method: "POST", body: new FormData() });
+
+  await server.app.request(request);
+
+  expect(request.bodyUsed).toBe(false);
+});
+
+test.each(["/photos", "/barcode-scans"])("rejects a 21 MB body to %s", async (path) => {
+  const form = new FormData();
+  form.set("padding", new Blob([new Uint8Array(21 * 1024 * 1024)]));
+
+  const response = await (await createTestUser()).post(path, form);
+
+  expect(response.body.error.code).toBe("photo_too_large");
+});
+
+test.each([
+  [100, 200],
+  [101, 400],
+])("a page of %i items gets status %i", async (limit, expectedStatus) => {
+  const user = await createTestUser();
+
+  expect((await user.get(`/stores?limit=${limit}`)).status).toBe(expectedStatus);
 });

@@ -13,8 +13,6 @@ import { START_TIME } from "../support/fake-clock";
 import { CENTER } from "../support/positions";
 import { server } from "../support/test-server";
 
-const RUN_SETTINGS = { seed: 20270109, numRuns: 40 };
-
 interface Schema {
   $ref?: string;
   properties?: Record<string, unknown>;
@@ -35,38 +33,24 @@ const operations = Object.entries(paths).flatMap(([path, methods]) =>
   })),
 );
 
-const malformedValue = fc.oneof(
-  fc.constantFrom(
-    undefined,
-    null,
-    "",
-    " ",
-    "\u0000",
-    "a\u0000b",
-    "\ud800",
-    "%",
-    "_",
-    "\\",
-    "'; --",
-    "(*|",
-    "a".repeat(5000),
-  ),
-  fc.constantFrom(
-    0,
-    -1,
-    0.5,
-    90,
-    -90,
-    180,
-    2 ** 31,
-    2 ** 53,
-    1e308,
-    5e-324,
-    "NaN",
-    "Infinity",
-    "999999999999999",
-  ),
-  fc.constantFrom("0000-01-01", "9999-12-31T23:59:59Z", "0000-01-01T00:00:00Z", [], [null], {}),
+const EXTREME_TEXTS = ["", " ", "\u0000", "a\u0000b", "\ud800", "%", "_", "\\", "'; --", "(*|"];
+const EXTREME_NUMBERS = [0, -1, 0.5, 90, -90, 180, 2 ** 31, 2 ** 53, 1e308, 5e-324];
+const NUMERIC_TEXTS = ["NaN", "Infinity", "999999999999999"];
+const EXTREME_DATES = ["0000-01-01", "9999-12-31T23:59:59Z", "0000-01-01T00:00:00Z"];
+const OTHER_VALUES = [undefined, null, [], [null], {}, "a".repeat(5000)];
+
+/** Every field receives each of these, before the random values. */
+const EXAMPLES = [EXTREME_TEXTS, EXTREME_NUMBERS, NUMERIC_TEXTS, EXTREME_DATES, OTHER_VALUES]
+  .flat()
+  .map((value): [unknown] => [value]);
+const RANDOM_VALUE_COUNT = 15;
+const RUN_SETTINGS = {
+  seed: 20270109,
+  examples: EXAMPLES,
+  numRuns: EXAMPLES.length + RANDOM_VALUE_COUNT,
+};
+
+const malformedValue: fc.Arbitrary<unknown> = fc.oneof(
   fc.uuid(),
   fc.string({ unit: "binary" }),
   fc.jsonValue({ maxDepth: 2 }),

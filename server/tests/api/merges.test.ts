@@ -7,6 +7,7 @@ import {
   listItems,
   mergeTestBottles,
   repeatConcurrently,
+  sendConfirmation,
 } from "../support/actions";
 import {
   createTestBottle,
@@ -73,6 +74,19 @@ test("keeps the newer of two active sightings at one store", async () => {
   await mergeTestBottles(source, target);
 
   expect(await listIds(user, `/bottles/${target.id}/sightings`)).toEqual([newer.id]);
+});
+
+test("keeps a confirmed sighting over a newer one that has expired", async () => {
+  const confirmed = await createTestSighting({ bottle: target });
+  server.clock.advanceTime({ days: 1 });
+  await createTestSighting({ bottle: source, store: confirmed.store });
+  server.clock.advanceTime({ days: 7 });
+  await sendConfirmation(confirmed);
+  server.clock.advanceTime({ days: 7 });
+
+  await mergeTestBottles(source, target);
+
+  expect(await listIds(user, `/bottles/${target.id}/sightings`)).toEqual([confirmed.id]);
 });
 
 test("moves barcodes", async () => {

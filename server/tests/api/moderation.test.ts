@@ -91,6 +91,14 @@ describe("an auto-hidden sighting", () => {
     );
   });
 
+  test("cannot be confirmed for points", async () => {
+    const user = await createTestUser();
+
+    await sendConfirmation(sighting, { user });
+
+    expect(await getPoints(user)).toBe(0);
+  });
+
   test("shows as hidden among its reporter's reports", async () => {
     expect(await listItems(sighting.reporter, "/me/sightings")).toMatchObject([
       { status: "hidden", hiddenReason: "flags" },

@@ -39,14 +39,23 @@ describe("recognition", () => {
     });
   });
 
-  test("keeps the 15 most confident of 18 detections", async () => {
-    await createReportItems(18);
-    server.recognizer.scenario = "eighteen";
+  describe("of 18 bottles", () => {
+    beforeEach(async () => {
+      await createReportItems(18);
+      server.recognizer.scenario = "eighteen";
+    });
 
-    const { detections, totalDetectionCount } = await recognizeTestPhoto();
+    test("keeps 15 detections", async () => {
+      expect((await recognizeTestPhoto()).detections).toHaveLength(15);
+    });
 
-    expect([detections.length, totalDetectionCount]).toEqual([15, 18]);
-    expect(detections.at(-1).confidence).toBeCloseTo(0.83);
+    test("drops the least confident", async () => {
+      expect((await recognizeTestPhoto()).detections.at(-1).confidence).toBeCloseTo(0.83);
+    });
+
+    test("reports the total count", async () => {
+      expect((await recognizeTestPhoto()).totalDetectionCount).toBe(18);
+    });
   });
 
   test("marks the photo failed when the recognizer throws", async () => {

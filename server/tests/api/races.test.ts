@@ -1,7 +1,7 @@
-import { sql } from "kysely";
 import { expect, test } from "vitest";
-import { acquireKeyLocks } from "../../src/database/locks";
+import { acquireKeyLocks, acquireWriteLock } from "../../src/database/locks";
 import { sendAlerts } from "../../src/jobs/send-alerts";
+import { expireSightings } from "../../src/services/sighting-status.service";
 import {
   createHunterOf,
   createReportItems,
@@ -19,10 +19,11 @@ import {
   uploadTestPhoto,
   type TestUser,
 } from "../support/factories";
+import { holdLocks, holdUserLocks, waitForBlockedConnections } from "../support/locks";
 import { server } from "../support/test-server";
 
 // Each race runs several times, since one run can miss the overlap.
-const REPEATED = { repeats: 4 };
+const REPEAT_OPTIONS = { repeats: 4 };
 
 /** Uploads first, so that the returned function sends nothing but the report. */
 async function prepareReport(user: TestUser, store: { id: string }, items: object[]) {
@@ -34,7 +35,7 @@ function sendConcurrently<Result>(requests: (() => Promise<Result>)[]) {
   return Promise.all(requests.map((sendRequest) => sendRequest()));
 }
 
-test("two first reports at one store make one sighting", REPEATED, async () => {
+test("two first reports at one store make one sighting", REPEAT_OPTIONS, async () => {
   const [store, items] = [await createTestStore(), await createReportItems(1)];
   const reports = await repeatConcurrently(2, async () =>
     prepareReport(await createTestUser(), store, items),
@@ -48,7 +49,7 @@ test("two first reports at one store make one sighting", REPEATED, async () => {
   ]);
 });
 
-test("two first reports in one area pay one bonus", REPEATED, async () => {
+test("two first reports in one area pay one bonus", REPEAT_OPTIONS, async () => {
   const items = await createReportItems(1);
   const reports = await repeatConcurrently(2, async () =>
     prepareReport(await createTestUser(), await createTestStore(), items),
@@ -66,27 +67,17 @@ test("two shelves that list bottles in opposite order do not deadlock", async ()
     await prepareReport(await createTestUser(), store, items.toReversed()),
   ];
   // Holding the middle bottle stops both reports halfway through their locks.
-  const blocker = await server.database.startTransaction().execute();
-  await acquireKeyLocks(
-    blocker,
-    items.slice(1, 2).map((item) => item.bottleId),
-  );
+  const bottleIds = items.slice(1, 2).map((item) => item.bottleId);
+  const releaseLocks = await holdLocks((transaction) => acquireKeyLocks(transaction, bottleIds));
 
   const responses = sendConcurrently(reports);
-  await expect.poll(countWaitingConnections, { timeout: 30_000 }).toBe(2);
-  await blocker.commit().execute();
+  await waitForBlockedConnections(2);
+  await releaseLocks();
 
   expect(await responses).toMatchObject([{ status: 201 }, { status: 201 }]);
 });
 
-async function countWaitingConnections() {
-  const { rows } = await sql`
-    select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'
-  `.execute(server.database);
-  return rows.length;
-}
-
-test("eight concurrent reports stop at the 200-point cap", REPEATED, async () => {
+test("eight concurrent reports stop at the 200-point cap", REPEAT_OPTIONS, async () => {
   const [user, store] = [await createTestUser(), await createTestStore()];
   const reports = await repeatConcurrently(8, async () =>
     prepareReport(user, store, await createReportItems(4)),
@@ -97,7 +88,7 @@ test("eight concurrent reports stop at the 200-point cap", REPEATED, async () =>
   expect(await getPoints(user)).toBe(200);
 });
 
-test("two concurrent gone confirmations make the sighting gone", REPEATED, async () => {
+test("two concurrent gone confirmations make the sighting gone", REPEAT_OPTIONS, async () => {
   const sighting = await createTestSighting();
   const users = await repeatConcurrently(2, () => createTestUser());
 
@@ -117,7 +108,7 @@ test("32 concurrent alert jobs stop at the 20-alert cap", async () => {
   expect(alertLists.map((alertIds) => alertIds.length)).toEqual([20, 20, 20]);
 });
 
-test("an alert job that runs twice at once is counted once", REPEATED, async () => {
+test("an alert job that runs twice at once is counted once", REPEAT_OPTIONS, async () => {
   const bottle = await createTestBottle();
   await createHunterOf([bottle]);
   const sighting = await createTestSighting({ bottle });
@@ -127,4 +118,57 @@ test("an alert job that runs twice at once is counted once", REPEATED, async () 
   expect(await server.database.selectFrom("dailyAlertCounts").select("dueCount").execute()).toEqual(
     [{ dueCount: 1 }],
   );
+});
+
+test("the expiry job skips a sighting that is being confirmed", async () => {
+  const [sighting, user] = [await createTestSighting(), await createTestUser()];
+  server.clock.advanceTime({ days: 14, seconds: -1 });
+  const releaseLocks = await holdUserLocks([user]);
+  const response = sendConfirmation(sighting, { user });
+  await waitForBlockedConnections(1);
+
+  server.clock.advanceTime({ seconds: 1 });
+  await expireSightings(server.context);
+  await releaseLocks();
+
+  expect((await response).body.sighting.status).toBe("active");
+});
+
+test("two accounts that exchange push tokens do not deadlock", REPEAT_OPTIONS, async () => {
+  const [first, second] = [await createTestUser(), await createTestUser()];
+  await first.put("/me/push-token", { token: "ios:first" });
+  await second.put("/me/push-token", { token: "ios:second" });
+  const releaseLocks = await holdUserLocks([first, second]);
+
+  const responses = Promise.all([
+    first.put("/me/push-token", { token: "ios:second" }),
+    second.put("/me/push-token", { token: "ios:first" }),
+  ]);
+  await waitForBlockedConnections(2);
+  await releaseLocks();
+
+  expect(await responses).toMatchObject([{ status: 204 }, { status: 204 }]);
+});
+
+/** The request passes authentication before the deletion commits, and writes after it. */
+async function sendDuringDeletion<Result>(user: TestUser, sendRequest: () => Promise<Result>) {
+  const releaseLocks = await holdLocks((transaction) => acquireWriteLock(transaction, "shared"));
+  const deletion = user.delete("/me");
+  await waitForBlockedConnections(1);
+  const response = sendRequest();
+  await waitForBlockedConnections(2);
+  await releaseLocks();
+  await deletion;
+  return response;
+}
+
+test.each([
+  ["an upload", (user: TestUser) => uploadTestPhoto(user)],
+  ["a change of settings", (user: TestUser) => user.patch("/me", { units: "km" })],
+])("%s that overlaps the account's deletion is unauthorized", async (_description, sendRequest) => {
+  const user = await createTestUser();
+
+  const response = await sendDuringDeletion(user, () => sendRequest(user));
+
+  expect(response.status).toBe(401);
 });

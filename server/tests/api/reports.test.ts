@@ -86,7 +86,7 @@ test.each([
 });
 
 describe("a report whose second item costs $0.50", () => {
-  async function submitWithBadPrice() {
+  async function submitInvalidReport() {
     const report = await createReport({}, 3);
     const items = report.items.map((item, index) => ({
       ...item,
@@ -96,7 +96,7 @@ describe("a report whose second item costs $0.50", () => {
   }
 
   test("names that item in the error", async () => {
-    const { response } = await submitWithBadPrice();
+    const { response } = await submitInvalidReport();
 
     expect(response.body.error).toMatchObject({
       field: "items.1.priceCents",
@@ -106,7 +106,7 @@ describe("a report whose second item costs $0.50", () => {
   });
 
   test("can be corrected and sent with the same photo", async () => {
-    const { report } = await submitWithBadPrice();
+    const { report } = await submitInvalidReport();
 
     await user.post("/reports", report);
 

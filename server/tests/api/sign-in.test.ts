@@ -34,6 +34,15 @@ test("reports an SMTP server that is down", async () => {
   expect(response.body.error.code).toBe("mail_unavailable");
 });
 
+test("keeps the delivered code when a second one cannot be sent", async () => {
+  const code = await requestCode(EMAIL);
+  server.context.mailer.sendMail = () => Promise.reject(new Error("the SMTP server is down"));
+
+  await createApiClient().post("/auth/code", { email: EMAIL });
+
+  expect((await verifyCode(EMAIL, code)).status).toBe(200);
+});
+
 test("returns no user for a new e-mail", async () => {
   const response = await verifyCode(EMAIL, await requestCode(EMAIL));
 

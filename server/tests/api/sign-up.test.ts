@@ -80,6 +80,7 @@ test.each([
   ["neat pour", "invalid_input"],
   ["HIGH_RYE", "handle_taken"],
   ["Former_Hunter", "handle_taken"],
+  ["blocked_hunter", "handle_taken"],
 ])("the handle %s gives the error %s", async (handle, expectedCode) => {
   await createTestUser({ handle: "high_rye" });
   const client = await signInByEmail(EMAIL);

@@ -119,9 +119,21 @@ describe("a typed store", () => {
     "me@example.com",
     "Text (502) 555-0142",
     "Call 5025550142",
+    "Call 502–555–0142",
+    "Call 502/555-0142",
+    "Text +15025550142",
+    "Pappy_for_sale",
+    "rarebourbon.us",
     "DM @flip_king",
   ])('cannot be named "%s"', async (name) => {
     expect((await reportAtTypedStore(name)).error.message).toMatch(/^Names can't include links/);
+  });
+
+  test.each([
+    [80, undefined],
+    [81, "invalid_input"],
+  ])("with a name of %i characters gives the error %s", async (length, expectedCode) => {
+    expect((await reportAtTypedStore("a".repeat(length))).error?.code).toBe(expectedCode);
   });
 
   test.each(["Dr.Cork Wines", "Wholesale Liquor #1042", "A.B.C. Store 1792", "Total Wine & More"])(
