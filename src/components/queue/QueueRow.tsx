@@ -8,6 +8,7 @@ import { IconCircle } from "@/components/IconCircle";
 import { ListRow } from "@/components/ListRow";
 import { useUploadQueue } from "@/contexts/upload-queue-context";
 import { useAppTheme } from "@/hooks/use-app-theme";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useNow } from "@/hooks/use-now";
 import { formatRelativeTime, joinDetails } from "@/lib/format";
@@ -45,7 +46,7 @@ function Thumbnail({ uri, size, status }: ThumbnailProps): ReactNode {
 
 interface QueueRowProps {
   item: QueueItem;
-  /** "compact" puts Review or Retry beside the text, and "full" under it. */
+  /** "compact" puts Review or Retry beside the text if there is room, and "full" under it. */
   layout: "compact" | "full";
   onDiscard: () => void;
 }
@@ -57,7 +58,9 @@ export function QueueRow({ item, layout, onDiscard }: QueueRowProps): ReactNode 
     MODE_LABELS[item.mode],
     formatRelativeTime(item.takenAt, useNow()),
   ]);
-  const isCompact = layout === "compact";
+  const isNarrow = useIsNarrow();
+  const isCompact = layout === "compact" && !isNarrow;
+  const thumbnailSize = THUMBNAIL_SIZES[isNarrow ? "compact" : layout];
   const isEditable = !item.report && !item.failure;
   const hasProgressLine = (status.detail ?? status.progress ?? status.retryAtMs) !== undefined;
 
@@ -87,7 +90,7 @@ export function QueueRow({ item, layout, onDiscard }: QueueRowProps): ReactNode 
       <ListRow
         title={status.title}
         subtitle={isCompact && hasProgressLine ? undefined : subtitle}
-        leading={<Thumbnail uri={item.photoUri} size={THUMBNAIL_SIZES[layout]} status={status} />}
+        leading={<Thumbnail uri={item.photoUri} size={thumbnailSize} status={status} />}
         trailing={
           <View style={styles.trailing}>
             {isCompact && actionButton}

@@ -33,7 +33,7 @@ export function PermissionGate({ children }: PropsWithChildren): ReactNode {
         permission={location}
         icon="map-marker-off-outline"
         title="Turn on location to report"
-        message="Every sighting comes from a hunter at the shelf, so we check that you're at the store."
+        message="Sightings come from hunters at the shelf, so we check that you're there."
       />
     );
   }

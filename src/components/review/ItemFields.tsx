@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Chip } from "@/components/Chip";
 import { FieldMessage } from "@/components/FieldMessage";
 import { FieldOutline } from "@/components/FieldOutline";
@@ -14,6 +14,8 @@ import { spacing } from "@/theme/tokens";
 
 /** "4" on the way to "44.99" is no mistake, so a price is judged only after a pause in typing. */
 const TYPING_PAUSE_MS = 800;
+const MIN_PRICE_WIDTH = 96;
+const MAX_PRICE_WIDTH = 124;
 
 interface ItemFieldsProps {
   row: ReviewRow;
@@ -21,6 +23,7 @@ interface ItemFieldsProps {
 }
 
 export function ItemFields({ row, onChange }: ItemFieldsProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const { item, rejectionMessage } = row;
   const isTyping = useDebouncedValue(item.priceText, TYPING_PAUSE_MS) !== item.priceText;
   const validation = isTyping ? null : row.validation;
@@ -30,7 +33,13 @@ export function ItemFields({ row, onChange }: ItemFieldsProps): ReactNode {
     <>
       <View>
         <View style={styles.fields}>
-          <View style={styles.price}>
+          <View
+            style={{
+              flexGrow: 1,
+              flexBasis: MIN_PRICE_WIDTH * fontScale,
+              maxWidth: MAX_PRICE_WIDTH * fontScale,
+            }}
+          >
             <PriceField
               accessibilityLabel="Price"
               value={item.priceText}
@@ -72,6 +81,5 @@ export function ItemFields({ row, onChange }: ItemFieldsProps): ReactNode {
 
 const styles = StyleSheet.create({
   fields: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm, rowGap: spacing.xs },
-  price: { flexGrow: 1, flexBasis: 96, maxWidth: 124 },
   toggles: { flexDirection: "row", flexWrap: "wrap", maxWidth: "100%", columnGap: spacing.sm },
 });
