@@ -14,7 +14,7 @@ import { useMapViewport, type ViewPoint } from "./use-map-viewport";
 const DEFAULT_REGION = { ...DEFAULT_POSITION, latSpanDegrees: 0.1, lngSpanDegrees: 0.1 };
 const ZOOM_FACTOR = 1.5;
 const MARKER_BOX_SIZE = 200;
-/** Of the height, from the centre. Keeps the river in the margin above the pins. */
+/** Of the height, from the center. Keeps the river in the margin above the pins. */
 const RIVER_OFFSET_FRACTION = 0.35;
 
 interface MarkerProps {

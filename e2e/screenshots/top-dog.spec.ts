@@ -4,7 +4,7 @@ import {
   createEntry,
   createLeaderboard,
   createOwnEntry,
-} from "@/__tests__/support/community-factories";
+} from "@/__tests__/support/leaderboard-factories";
 import type { Leaderboard } from "@/lib/api/generated";
 import { expect, test } from "../support/fixtures";
 import { API_URL } from "../support/settings";

@@ -13,7 +13,7 @@ export default function SuspendedScreen(): ReactElement {
   useMeSync();
 
   return (
-    <Screen isScrollable hasBottomInset refresh={refreshMe}>
+    <Screen isScrollable hasBottomInset onRefresh={refreshMe}>
       <EmptyState
         icon="account-lock-outline"
         tone="error"

@@ -4,7 +4,7 @@ import { radius } from "@/theme/tokens";
 
 type CircleProps = PropsWithChildren<{ size: number; backgroundColor: string }>;
 
-/** A decorative disc that centres an icon, initials or the logo. */
+/** A decorative disc that centers an icon, initials or the logo. */
 export function Circle({ size, backgroundColor, children }: CircleProps): ReactNode {
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>

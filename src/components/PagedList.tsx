@@ -22,7 +22,7 @@ interface PagedListProps<Row> {
   header?: ReactNode;
   footer?: ReactNode;
   /** Replaces the query's refetch for pull to refresh. */
-  refresh?: () => Promise<unknown>;
+  onRefresh?: () => Promise<unknown>;
   gap?: number;
   bottomPadding?: number;
 }
@@ -38,11 +38,11 @@ export function PagedList<Row>({
   skeleton = <SkeletonList />,
   header,
   footer,
-  refresh = query.refetch,
+  onRefresh = query.refetch,
   gap = spacing.md,
   bottomPadding = spacing.xl,
 }: PagedListProps<Row>): ReactNode {
-  const refreshControl = useRefreshControl(refresh);
+  const refreshControl = useRefreshControl(onRefresh);
   const hasContent = query.data !== undefined || items.length > 0;
 
   /** FlashList calls this again after every render at the end, so a failed page waits for Retry. */

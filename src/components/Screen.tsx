@@ -13,7 +13,7 @@ interface ScreenProps {
   /** Puts `children` in a padded scroll view. */
   isScrollable?: boolean;
   /** Enables pull to refresh on a scrollable screen. */
-  refresh?: () => Promise<unknown>;
+  onRefresh?: () => Promise<unknown>;
   /** Set outside the tabs, where no tab bar covers the bottom safe area. */
   hasBottomInset?: boolean;
 }
@@ -23,12 +23,12 @@ export function Screen({
   header,
   footer,
   isScrollable = false,
-  refresh,
+  onRefresh,
   hasBottomInset = false,
 }: ScreenProps): ReactNode {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const refreshControl = useRefreshControl(refresh);
+  const refreshControl = useRefreshControl(onRefresh);
   const bottomInset = hasBottomInset ? insets.bottom : 0;
   const contentInset = footer ? 0 : bottomInset;
 

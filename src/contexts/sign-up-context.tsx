@@ -13,7 +13,7 @@ interface SignUpState {
 }
 
 interface SignUp extends SignUpState {
-  update: (changes: Partial<SignUpState>) => void;
+  updateSignUp: (changes: Partial<SignUpState>) => void;
 }
 
 const SignUpContext = createContext<SignUp | null>(null);
@@ -27,11 +27,11 @@ export function SignUpProvider({ children }: { children: ReactNode }): ReactElem
     hasSessionExpired: auth.state.status === "revoked",
   });
 
-  function update(changes: Partial<SignUpState>): void {
+  function updateSignUp(changes: Partial<SignUpState>): void {
     setState((previousState) => ({ ...previousState, ...changes }));
   }
 
-  return <SignUpContext value={{ ...state, update }}>{children}</SignUpContext>;
+  return <SignUpContext value={{ ...state, updateSignUp }}>{children}</SignUpContext>;
 }
 
 export function useSignUp(): SignUp {

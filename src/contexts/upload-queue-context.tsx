@@ -12,7 +12,7 @@ import {
 import { invalidateServerQueries } from "@/lib/query-invalidation";
 import { createQueueApi } from "@/lib/upload-queue/queue-api";
 import { getQueueItems, type QueueItem } from "@/lib/upload-queue/queue-item";
-import { getThankYouMessage } from "@/lib/upload-queue/thank-you-message";
+import { getThankYouMessage } from "@/lib/thank-you-message";
 import {
   getUploadQueue,
   type QueueActions,
@@ -28,10 +28,10 @@ function useRunningQueue(queue: UploadQueue): void {
   const { crashReporter, toast } = useAdapters();
   const client = useApiClient();
 
-  useEffect(() => queue.start(createQueueApi(client)), [client, queue]);
+  useEffect(() => queue.startQueue(createQueueApi(client)), [client, queue]);
 
   // Timers are suspended while the app is in the background.
-  useEffect(() => focusManager.subscribe(queue.advance), [queue]);
+  useEffect(() => focusManager.subscribe(queue.startDueSteps), [queue]);
 
   useEffect(() => {
     async function resumeQueue(): Promise<void> {

@@ -11,7 +11,7 @@ function useLocalSignOut(): () => Promise<void> {
   const { signOut } = useAuth();
   const queue = useUploadQueue();
   return async () => {
-    await queue.discardAll();
+    await queue.discardAllPhotos();
     await signOut();
     await Image.clearDiskCache();
   };

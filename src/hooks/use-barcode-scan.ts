@@ -17,7 +17,7 @@ export function useBarcodeScan(): UseMutationResult<string | null, Error, void> 
   const cameraPermission = useCameraPermission();
 
   async function scanBarcode(): Promise<string | null> {
-    if ((await cameraPermission.request()) !== "granted") {
+    if ((await cameraPermission.requestPermission()) !== "granted") {
       toast.show("Allow the camera in Settings to scan a barcode.");
       return null;
     }

@@ -33,7 +33,8 @@ export function useConfirmSighting(): UseMutationResult<
   const permission = useLocationPermission();
 
   async function getPrecisePosition(): Promise<Coordinates> {
-    const status = permission.status === "granted" ? "granted" : await permission.request();
+    const status =
+      permission.status === "granted" ? "granted" : await permission.requestPermission();
     if (status === "approximate") throw new PositionError("approximate");
     if (status !== "granted") throw new PositionError("denied");
     const position = await location.getPosition();

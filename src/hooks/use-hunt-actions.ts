@@ -31,10 +31,14 @@ export function useHuntActions(): HuntActions {
     toast.show(getErrorMessage(error));
   }
 
-  function announceAction(item: ActionTarget, message: string, undo: () => Promise<unknown>): void {
+  function announceAction(
+    item: ActionTarget,
+    message: string,
+    revertAction: () => Promise<unknown>,
+  ): void {
     playSuccessHaptic();
     setChangedBottleId(item.bottleId);
-    setLastAction({ message, onUndo: () => void undo().catch(showFailure) });
+    setLastAction({ message, onUndo: () => void revertAction().catch(showFailure) });
   }
 
   async function toggleBagged(item: ActionTarget): Promise<void> {

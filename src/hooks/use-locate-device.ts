@@ -16,7 +16,7 @@ export function useLocateDevice(): UseMutationResult<LocateResult, Error, void> 
   const permission = useLocationPermission();
   return useMutation({
     mutationFn: async (): Promise<LocateResult> => {
-      const status = await permission.request();
+      const status = await permission.requestPermission();
       if (status === "denied" || status === "blocked") return { position: null, failure: status };
       const position = await location.getPosition();
       return { position, failure: position ? null : "noFix" };

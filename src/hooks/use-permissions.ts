@@ -9,7 +9,7 @@ import { DEVICE_QUERY_SCOPE } from "@/lib/query-invalidation";
 interface Permission<Status> {
   /** Undefined until the device has answered. */
   status: Status | undefined;
-  request: () => Promise<Status>;
+  requestPermission: () => Promise<Status>;
   openSettings: () => Promise<void>;
 }
 
@@ -28,7 +28,7 @@ function usePermission<Status extends string>(
     staleTime: Infinity,
   });
 
-  const request = useCallback(async (): Promise<Status> => {
+  const requestPermission = useCallback(async (): Promise<Status> => {
     const queryKey = [DEVICE_QUERY_SCOPE, "permission", name];
     const newStatus = await adapter.requestPermission();
     await queryClient.cancelQueries({ queryKey });
@@ -36,7 +36,7 @@ function usePermission<Status extends string>(
     return newStatus;
   }, [adapter, name, queryClient]);
 
-  return { status, request, openSettings: settings.open };
+  return { status, requestPermission, openSettings: settings.open };
 }
 
 export function useCameraPermission(): Permission<PermissionStatus> {
@@ -56,9 +56,9 @@ export function useNotificationPermission(): Permission<PermissionStatus> {
  * evident.
  */
 export function useNotificationPrompt(): () => void {
-  const { status, request } = useNotificationPermission();
+  const { status, requestPermission } = useNotificationPermission();
   return useCallback(() => {
     // Android 13 and later report "denied" before the first prompt, and allow two prompts.
-    if (status === "undetermined" || status === "denied") void request();
-  }, [request, status]);
+    if (status === "undetermined" || status === "denied") void requestPermission();
+  }, [requestPermission, status]);
 }

@@ -5,12 +5,12 @@ import { useIsOnline } from "./use-is-online";
 
 /** A pull-to-refresh control that spins for the user's pull only, not for background refetches. */
 export function useRefreshControl(
-  refresh: (() => Promise<unknown>) | undefined,
+  onRefresh: (() => Promise<unknown>) | undefined,
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useAppTheme();
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  if (!refresh) return undefined;
+  if (!onRefresh) return undefined;
 
   return (
     <RefreshControl
@@ -18,7 +18,7 @@ export function useRefreshControl(
       refreshing={isRefreshing && isOnline}
       onRefresh={() => {
         setIsRefreshing(true);
-        void refresh().finally(() => setIsRefreshing(false));
+        void onRefresh().finally(() => setIsRefreshing(false));
       }}
       tintColor={colors.primary}
       colors={[colors.primary]}

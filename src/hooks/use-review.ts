@@ -12,7 +12,7 @@ import { addBottle, replaceItem, restoreItem, type Removal } from "@/lib/review/
 import { findCurrentStore } from "@/lib/review/store-choice";
 import type { QueueItem } from "@/lib/upload-queue/queue-item";
 import type { Report } from "@/lib/upload-queue/queued-photo";
-import type { QueueActions } from "@/lib/upload-queue/upload-queue";
+import type { SubmitResult } from "@/lib/upload-queue/upload-queue";
 
 import { useNearbyStores } from "./use-stores";
 
@@ -79,14 +79,12 @@ export function useReviewDraft(photo: QueueItem): ReviewDraft {
   };
 }
 
-type SubmitResult = Awaited<ReturnType<QueueActions["submit"]>>;
-
 /** The queue thanks the user once the server has accepted the report. */
 export function useSubmitReport(photoId: string): UseMutationResult<SubmitResult, Error, Report> {
   const { toast } = useAdapters();
-  const { submit } = useUploadQueue();
+  const { submitReport } = useUploadQueue();
   return useMutation({
-    mutationFn: (report) => submit(photoId, report),
+    mutationFn: (report) => submitReport(photoId, report),
     onSuccess: ({ status }) => {
       if (status !== "rejected") playSuccessHaptic();
       if (status === "waiting") toast.show("Report saved. We'll send it as soon as we can.");

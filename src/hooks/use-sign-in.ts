@@ -15,21 +15,21 @@ export function useRequestCode(): UseMutationResult<unknown, Error, string> {
 /** Signs in an existing user, or moves a new one on to the handle screen. */
 export function useVerifyCode(email: string): UseMutationResult<void, Error, string> {
   const { createSignInClient, signIn } = useAuth();
-  const { update } = useSignUp();
+  const { updateSignUp } = useSignUp();
   return useMutation({
     mutationFn: async (code) => {
       const client = createSignInClient(null);
       const { sessionToken, user } = (await verifySignInCode({ client, body: { email, code } }))
         .data;
       if (user) await signIn({ sessionToken, user });
-      else update({ sessionToken, hasSessionExpired: false });
+      else updateSignUp({ sessionToken, hasSessionExpired: false });
     },
   });
 }
 
 export function useCreateAccount(): UseMutationResult<void, Error, string> {
   const { createSignInClient, signIn } = useAuth();
-  const { birthDate, sessionToken, update } = useSignUp();
+  const { birthDate, sessionToken, updateSignUp } = useSignUp();
   return useMutation({
     mutationFn: async (handle) => {
       if (birthDate === null || sessionToken === null) {
@@ -42,9 +42,9 @@ export function useCreateAccount(): UseMutationResult<void, Error, string> {
     },
     onError: (error) => {
       if (hasErrorCode(error, "under_age")) {
-        update({ birthDate: null, sessionToken: null, isUnderAge: true });
+        updateSignUp({ birthDate: null, sessionToken: null, isUnderAge: true });
       } else if (hasErrorCode(error, "unauthorized")) {
-        update({ sessionToken: null, hasSessionExpired: true });
+        updateSignUp({ sessionToken: null, hasSessionExpired: true });
       }
     },
   });

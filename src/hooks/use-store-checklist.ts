@@ -3,7 +3,7 @@ import { useAdapters } from "@/contexts/adapters-context";
 import { hasErrorCode } from "@/lib/api/api-error";
 import type { ConfirmationKind, Sighting } from "@/lib/api/generated";
 import { getPageItems } from "@/lib/paging";
-import { getThankYouMessage } from "@/lib/upload-queue/thank-you-message";
+import { getThankYouMessage } from "@/lib/thank-you-message";
 import { useConfirmSighting } from "./use-confirmations";
 import { useStoreSightings, type SightingsQuery } from "./use-sightings";
 
@@ -19,7 +19,7 @@ interface StoreChecklist {
   answersBySightingId: Record<string, ChecklistAnswer | undefined>;
   submitAnswer: (sightingId: string, kind: ConfirmationKind) => Promise<void>;
   /** Refetches the sightings and restores the server's order. */
-  reload: () => Promise<void>;
+  reloadSightings: () => Promise<void>;
 }
 
 /**
@@ -64,12 +64,12 @@ export function useStoreChecklist(storeId: string): StoreChecklist {
     );
   }
 
-  async function reload(): Promise<void> {
+  async function reloadSightings(): Promise<void> {
     const { isSuccess } = await query.refetch();
     if (!isSuccess) return;
     setFrozenSightings([]);
     setAnswers({});
   }
 
-  return { query, sightings, answersBySightingId, submitAnswer, reload };
+  return { query, sightings, answersBySightingId, submitAnswer, reloadSightings };
 }

@@ -15,18 +15,19 @@ type PhotoRequest = Omit<CaptureRequest, "position">;
  */
 export function useTakePhoto(): UseMutationResult<string | null, Error, PhotoRequest> {
   const { crashReporter, toast } = useAdapters();
-  const { capture } = useUploadQueue();
+  const { capturePhoto } = useUploadQueue();
   const permissions = [useLocationPermission(), useCameraPermission()];
   const { position: knownPosition, refreshPosition } = usePosition();
 
   return useMutation({
     mutationFn: async (request) => {
       for (const permission of permissions) {
-        const status = permission.status === "granted" ? "granted" : await permission.request();
+        const status =
+          permission.status === "granted" ? "granted" : await permission.requestPermission();
         if (status !== "granted") return null;
       }
       const position = knownPosition ?? (await refreshPosition());
-      if (position) return capture({ ...request, position });
+      if (position) return capturePhoto({ ...request, position });
       toast.show("We need your location before you take the photo.");
       return null;
     },

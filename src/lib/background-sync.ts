@@ -20,7 +20,7 @@ export async function runBackgroundSync(adapters: Adapters, apiUrl: string): Pro
   const { sessionToken, user } = session;
   const client = createApiClient({ apiUrl, sessionToken, crashReporter });
   const queue = getUploadQueue(user.id, adapters);
-  const stopQueue = queue.start(createQueueApi(client));
+  const stopQueue = queue.startQueue(createQueueApi(client));
   try {
     await showNewAlerts({ client, notifications, userId: user.id });
   } finally {

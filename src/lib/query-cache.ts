@@ -21,7 +21,7 @@ const MAX_RETRY_COUNT = 1;
 export interface AccountCache {
   queryClient: QueryClient;
   /** Deletes the cache from memory and from storage. */
-  clear: () => Promise<void>;
+  clearCache: () => Promise<void>;
 }
 
 export function createQueryClient(): QueryClient {
@@ -85,11 +85,11 @@ export async function openAccountCache(
   await persistQueryClientRestore(options).catch(onRestoreError);
   const unsubscribe = persistQueryClientSubscribe(options);
 
-  async function clear(): Promise<void> {
+  async function clearCache(): Promise<void> {
     unsubscribe();
     queryClient.clear();
     await persister.removeClient();
   }
 
-  return { queryClient, clear };
+  return { queryClient, clearCache };
 }

@@ -92,7 +92,7 @@ const darkColors: typeof lightColors = {
   rareContainer: "#43223E",
 };
 
-/** Paper tints raised surfaces purple by default; here every level has the same colour. */
+/** Paper tints raised surfaces purple by default; here every level has the same color. */
 function createElevationColors(color: string): typeof MD3LightTheme.colors.elevation {
   return {
     level0: "transparent",

@@ -8,7 +8,7 @@ export const PRESSED_OPACITY = 0.6;
 
 export const MOTION_DURATION_MS = 220;
 
-/** Colours that are the same in the light and dark themes. */
+/** Colors that are the same in the light and dark themes. */
 export const brand = {
   navy: "#1B2F4B",
   navyDeep: "#14243B",

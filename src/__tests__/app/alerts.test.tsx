@@ -1,15 +1,15 @@
 import { act, screen } from "@testing-library/react-native";
 import type { Alert } from "@/lib/api/generated";
-import { createAlert, createAlertPage } from "../support/alert-factories";
+import { createAlert, createAlertPage } from "../support/sighting-factories";
 import { createSighting, createUser } from "../support/factories";
 import { fakeApi } from "../support/fake-api";
 import { pressButton } from "../support/interactions";
 import "../support/list-layout";
-import { advanceTime, renderApp } from "../support/render-app";
+import { advanceTime, renderApp, type RenderOptions } from "../support/render-app";
 
 const UNREAD_ROW = { name: /^Unread, Eagle Rare/ };
 
-function renderAlerts(alerts: Alert[], options?: Parameters<typeof renderApp>[0]) {
+function renderAlerts(alerts: Alert[], options?: RenderOptions) {
   fakeApi.respond("GET /alerts", createAlertPage(alerts));
   return renderApp({ path: "/alerts", ...options });
 }

@@ -1,9 +1,8 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
-import { createPage } from "../support/factories";
+import { createBottleResult, createPage } from "../support/factories";
 import { fakeApi } from "../support/fake-api";
-import { pressButton } from "../support/interactions";
+import { fillDebouncedField, pressButton } from "../support/interactions";
 import { advanceTime, renderApp } from "../support/render-app";
-import { createBottleResult, enterText } from "../support/search";
 
 async function pressFormButton(name: string) {
   const form = within(screen.UNSAFE_getByProps({ visible: true, "aria-label": "Create bottle" }));
@@ -12,7 +11,7 @@ async function pressFormButton(name: string) {
 }
 
 async function fillRequiredFields() {
-  await enterText("Brand", "Copper Fox");
+  await fillDebouncedField("Brand", "Copper Fox");
   fireEvent.press(within(screen.getByLabelText("Category")).getByRole("radio", { name: "Rye" }));
 }
 
@@ -20,14 +19,14 @@ beforeEach(async () => {
   fakeApi.respond("GET /bottles", createPage([]));
   fakeApi.respond("GET /similar-bottles", createPage([]));
   await renderApp({ path: "/search" });
-  await enterText("Search bottles", "Copper Fox Sassy");
+  await fillDebouncedField("Search bottles", "Copper Fox Sassy");
   await pressButton("Create bottle");
 });
 
 test("sends the searched name with the typed facts", async () => {
   fakeApi.stall("POST /bottles");
   await fillRequiredFields();
-  await enterText("Proof", "90,4");
+  await fillDebouncedField("Proof", "90,4");
 
   await pressFormButton("Create bottle");
 
@@ -55,7 +54,7 @@ test.each([
   ["Size in mL", "1.75", "Enter mL, like 750"],
   ["Barcode", "12345", "A barcode has 8, 12 or 13 digits"],
 ])("rejects the %s %p", async (label, text, expectedError) => {
-  await enterText(label, text);
+  await fillDebouncedField(label, text);
 
   await pressFormButton("Create bottle");
 
@@ -79,7 +78,7 @@ test("keeps the typed text when the server rejects the bottle", async () => {
 test("offers the bottle that already has the typed barcode", async () => {
   fakeApi.respond("GET /bottles", createPage([createBottleResult()]));
 
-  await enterText("Barcode", "012345678905");
+  await fillDebouncedField("Barcode", "012345678905");
 
   expect(await screen.findByText("That barcode is on this bottle")).toBeOnTheScreen();
 });

@@ -8,9 +8,8 @@ import {
   createUser,
 } from "../support/factories";
 import { fakeApi } from "../support/fake-api";
-import { pressButton } from "../support/interactions";
-import { pressControl, scrollToListEnd } from "../support/controls";
-import { renderApp } from "../support/render-app";
+import { pressButton, pressControl, scrollToListEnd } from "../support/interactions";
+import { renderApp, type RenderOptions } from "../support/render-app";
 
 const ORIGIN = { lat: "38.2527", lng: "-85.7585" };
 const OAK_STREET = createStore();
@@ -26,7 +25,7 @@ const SAZERAC = createSighting({
   priceCents: 2849,
 });
 
-function renderFeed(sightings: Sighting[], options?: Parameters<typeof renderApp>[0]) {
+function renderFeed(sightings: Sighting[], options?: RenderOptions) {
   fakeApi.respond("GET /sightings", createPage(sightings));
   return renderApp({ path: "/feed", ...options });
 }
@@ -36,10 +35,6 @@ function renderTwoPages(path: string) {
     query.cursor === "1" ? createPage([SAZERAC]) : createPage([EAGLE_RARE], "1"),
   );
   return renderApp({ path });
-}
-
-function getLastQuery() {
-  return fakeApi.getRequests("GET /sightings").at(-1)?.query;
 }
 
 function selectOption(fieldLabel: string, name: string) {
@@ -60,14 +55,14 @@ describe("the list", () => {
 
     await pressControl("radio", "New");
 
-    expect(getLastQuery()).toEqual({ ...ORIGIN, feedType: "new_arrival" });
+    expect(fakeApi.getLastQuery("GET /sightings")).toEqual({ ...ORIGIN, feedType: "new_arrival" });
   });
 
   test("ignores unknown values in a deep link", async () => {
     await renderFeed([EAGLE_RARE], { path: "/feed?feedType=free&category=beer" });
     await screen.findByText("Eagle Rare 10 Year");
 
-    expect(getLastQuery()).toEqual(ORIGIN);
+    expect(fakeApi.getLastQuery("GET /sightings")).toEqual(ORIGIN);
   });
 
   test("offers to clear a filter that matches nothing", async () => {
@@ -75,7 +70,7 @@ describe("the list", () => {
 
     await pressButton("Show all finds");
 
-    expect(getLastQuery()).toEqual(ORIGIN);
+    expect(fakeApi.getLastQuery("GET /sightings")).toEqual(ORIGIN);
   });
 
   test("replaces the map in a build without one", async () => {
@@ -101,7 +96,7 @@ describe("the filter sheet", () => {
     selectOption("Sort by", "Cheapest");
     await pressButton("Show finds");
 
-    expect(getLastQuery()).toEqual({
+    expect(fakeApi.getLastQuery("GET /sightings")).toEqual({
       ...ORIGIN,
       feedType: "good_price",
       category: "rye",
@@ -129,7 +124,7 @@ describe("the filter sheet", () => {
     await pressButton("Reset");
     await pressButton("Show finds");
 
-    expect(getLastQuery()).toEqual(ORIGIN);
+    expect(fakeApi.getLastQuery("GET /sightings")).toEqual(ORIGIN);
   });
 
   test("preselects the user's radius, in their units", async () => {

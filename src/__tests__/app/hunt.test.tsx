@@ -10,11 +10,11 @@ import {
 } from "../support/factories";
 import { fakeApi } from "../support/fake-api";
 import { pressButton } from "../support/interactions";
-import { advanceTime, renderApp } from "../support/render-app";
+import { advanceTime, renderApp, type RenderOptions } from "../support/render-app";
 
 const EAGLE_RARE_ROW = { name: /^Eagle Rare 10 Year,/ };
 
-function renderHunt(items: HuntItem[], options?: Parameters<typeof renderApp>[0]) {
+function renderHunt(items: HuntItem[], options?: RenderOptions) {
   fakeApi.respond("GET /hunt-items", createHuntItemPage(items));
   return renderApp(options);
 }

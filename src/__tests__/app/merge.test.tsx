@@ -1,8 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { createBottle, createPage, createUser } from "../support/factories";
 import { fakeApi } from "../support/fake-api";
-import { pressButton } from "../support/interactions";
-import { pressControl } from "../support/controls";
+import { pressButton, pressControl } from "../support/interactions";
 import { renderApp } from "../support/render-app";
 
 const SOURCE = createBottle({ id: "source-1", name: "Eagle Rare Ten" });
@@ -39,10 +38,6 @@ async function confirmMerge() {
   await pressButton("Merge bottles");
 }
 
-function getLastPreviewQuery() {
-  return fakeApi.getRequests("GET /moderation/merge-preview").at(-1)?.query;
-}
-
 test("does not suggest the duplicate as its own match", async () => {
   await openDuplicate();
   await screen.findByText("Close matches");
@@ -68,7 +63,10 @@ test("previews a bottle that was picked from the catalog", async () => {
   await pressButton(/Pick the bottle to keep/);
   await pressButton(/Eagle Rare 17 Year/);
 
-  expect(getLastPreviewQuery()).toEqual({ sourceId: "source-1", targetId: "other-1" });
+  expect(fakeApi.getLastQuery("GET /moderation/merge-preview")).toEqual({
+    sourceId: "source-1",
+    targetId: "other-1",
+  });
 });
 
 test("rejects the same bottle on both sides", async () => {
@@ -86,7 +84,10 @@ test("swaps the duplicate and the bottle to keep", async () => {
 
   await pressButton("Swap the two bottles");
 
-  expect(getLastPreviewQuery()).toEqual({ sourceId: "target-1", targetId: "source-1" });
+  expect(fakeApi.getLastQuery("GET /moderation/merge-preview")).toEqual({
+    sourceId: "target-1",
+    targetId: "source-1",
+  });
 });
 
 test("merges the duplicate into the bottle to keep once confirmed", async () => {

@@ -1,11 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import type { FlaggedSighting, Hunter } from "@/lib/api/generated";
-import { createFlaggedSighting } from "../support/community-factories";
 import { createPage, createSighting, createUser } from "../support/factories";
 import { fakeApi } from "../support/fake-api";
-import { pressButton } from "../support/interactions";
-import { pressControl } from "../support/controls";
+import { pressButton, pressControl } from "../support/interactions";
 import { renderApp } from "../support/render-app";
+import { createFlaggedSighting } from "../support/sighting-factories";
 
 const FLAG = createFlaggedSighting({
   sighting: createSighting({ id: "sighting-1", reporterId: "user-1" }),

@@ -3,9 +3,8 @@ import { RefreshControl } from "react-native";
 import type { Sighting, Store } from "@/lib/api/generated";
 import { createBottle, createPage, createSighting, createStore } from "../support/factories";
 import { fakeApi } from "../support/fake-api";
-import { pressButton } from "../support/interactions";
-import { pressControl } from "../support/controls";
-import { renderApp } from "../support/render-app";
+import { pressButton, pressControl } from "../support/interactions";
+import { renderApp, type RenderOptions } from "../support/render-app";
 
 const RARE_FIND = createSighting({ id: "sighting-1", isRare: true });
 const GOOD_PRICE = createSighting({
@@ -15,10 +14,7 @@ const GOOD_PRICE = createSighting({
 });
 
 /** `feeds` is keyed by `feedType`, with "all" for a request without one. */
-function renderSearch(
-  feeds: Record<string, Sighting[]>,
-  options?: Parameters<typeof renderApp>[0],
-) {
+function renderSearch(feeds: Record<string, Sighting[]>, options?: RenderOptions) {
   fakeApi.respond("GET /sightings", ({ query }) =>
     createPage(feeds[query.feedType ?? "all"] ?? []),
   );

@@ -10,7 +10,7 @@ const SETTLE_DELAY_MS = 100;
 async function getRequestedLatitude() {
   await advanceTime(SETTLE_DELAY_MS);
   await advanceTime(SETTLE_DELAY_MS);
-  return fakeApi.getRequests("GET /hunt-items").at(-1)?.query.lat;
+  return fakeApi.getLastQuery("GET /hunt-items")?.lat;
 }
 
 async function moveDevice(device: FakeDevice, lat: number) {

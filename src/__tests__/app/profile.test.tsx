@@ -99,10 +99,10 @@ describe("settings", () => {
   });
 
   test("keep the theme after a restart", async () => {
-    const { restart } = await renderProfile();
+    const { restartApp } = await renderProfile();
 
     fireEvent.press(await screen.findByText("Dark"));
-    await restart("/profile");
+    await restartApp("/profile");
 
     expect(await screen.findByRole("tab", { name: "Dark", selected: true })).toBeOnTheScreen();
   });

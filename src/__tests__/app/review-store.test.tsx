@@ -107,7 +107,7 @@ describe("the store picker", () => {
     await fillField("Store name", "river");
     await advanceTime(1000);
 
-    expect(fakeApi.getRequests("GET /stores").at(-1)?.query).toEqual({
+    expect(fakeApi.getLastQuery("GET /stores")).toEqual({
       lat: "38.2527",
       lng: "-85.7585",
       query: "river",

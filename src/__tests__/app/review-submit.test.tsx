@@ -138,10 +138,10 @@ test("offline, the report waits in the queue for a connection", async () => {
 });
 
 test("edits survive a restart", async () => {
-  const { restart } = await renderReview();
+  const { restartApp } = await renderReview();
   await fillField("Price", "39.99");
 
-  await restart("/report");
+  await restartApp("/report");
   await pressButton("Review");
 
   expect(screen.getByLabelText("Price")).toHaveDisplayValue("39.99");

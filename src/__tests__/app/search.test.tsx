@@ -1,13 +1,17 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { createHuntItem, createHuntItemPage, createPage } from "../support/factories";
+import {
+  createBottleResult,
+  createHuntItem,
+  createHuntItemPage,
+  createPage,
+} from "../support/factories";
 import { fakeApi } from "../support/fake-api";
-import { pressButton } from "../support/interactions";
+import { fillDebouncedField, pressButton } from "../support/interactions";
 import { advanceTime, renderApp } from "../support/render-app";
-import { createBottleResult, enterText } from "../support/search";
 
 async function renderSearch(text: string) {
   const app = await renderApp({ path: "/search" });
-  await enterText("Search bottles", text);
+  await fillDebouncedField("Search bottles", text);
   return app;
 }
 
@@ -34,7 +38,7 @@ test("searches within the selected category", async () => {
   fireEvent.press(screen.getByRole("radio", { name: "Rye" }));
   await advanceTime(0);
 
-  expect(fakeApi.getRequests("GET /bottles").at(-1)?.query).toMatchObject({
+  expect(fakeApi.getLastQuery("GET /bottles")).toMatchObject({
     query: "sazerac",
     category: "rye",
   });
@@ -58,7 +62,7 @@ test("looks up typed digits as a barcode", async () => {
 
   await renderSearch("0 12345 67890 5");
 
-  expect(fakeApi.getRequests("GET /bottles").at(-1)?.query.upc).toBe("012345678905");
+  expect(fakeApi.getLastQuery("GET /bottles")?.upc).toBe("012345678905");
 });
 
 test("shows the server's message for a wrong check digit", async () => {
@@ -76,7 +80,7 @@ test("finds a bottle of the cached hunt list while offline", async () => {
   const { device } = await openSearchAfterHunt();
   act(() => device.update({ isOnline: false }));
 
-  await enterText("Search bottles", "rare eag");
+  await fillDebouncedField("Search bottles", "rare eag");
 
   expect(await screen.findByText("Bourbon · 90 proof · 750 mL")).toBeOnTheScreen();
 });
@@ -85,7 +89,7 @@ test("marks an offline match that is on the hunt list", async () => {
   const { device } = await openSearchAfterHunt();
   act(() => device.update({ isOnline: false }));
 
-  await enterText("Search bottles", "eagle");
+  await fillDebouncedField("Search bottles", "eagle");
 
   expect(await screen.findByLabelText("Eagle Rare 10 Year is on your list")).toBeOnTheScreen();
 });
@@ -94,7 +98,7 @@ test("falls back to cached bottles when the server does not answer", async () =>
   fakeApi.disconnect("GET /bottles");
   await openSearchAfterHunt();
 
-  await enterText("Search bottles", "eagle");
+  await fillDebouncedField("Search bottles", "eagle");
 
   expect(await screen.findByText("Bourbon · 90 proof · 750 mL")).toBeOnTheScreen();
 });

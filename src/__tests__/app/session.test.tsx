@@ -21,7 +21,7 @@ async function renderAppWithData() {
   const app = await renderApp({ user, device: { nextPhotoUri: "file:///cache/photo.jpg" } });
   const queue = getUploadQueue(user.id, app.adapters);
   await act(() =>
-    queue.capture({ mode: "shelf", position: DEFAULT_POSITION, suggestedBottleId: null }),
+    queue.capturePhoto({ mode: "shelf", position: DEFAULT_POSITION, suggestedBottleId: null }),
   );
   await advanceTime(CACHE_SAVE_DELAY_MS);
   return { ...app, user };
@@ -41,20 +41,20 @@ async function switchAccount() {
 }
 
 test("starts offline with the cached hunt list and the Offline banner", async () => {
-  const { device, restart } = await renderAppWithData();
+  const { device, restartApp } = await renderAppWithData();
 
   act(() => device.update({ isOnline: false }));
-  await restart();
+  await restartApp();
 
   expect(await screen.findByText("Eagle Rare 10 Year")).toBeOnTheScreen();
   expect(screen.getByText("Offline")).toBeOnTheScreen();
 });
 
 test("stays signed in when the server is unreachable", async () => {
-  const { restart } = await renderApp();
+  const { restartApp } = await renderApp();
 
   fakeApi.disconnect("GET /me");
-  await restart();
+  await restartApp();
 
   expect(await screen.findByText("Your hunt")).toBeOnTheScreen();
 });
@@ -107,11 +107,11 @@ describe("sign-out", () => {
   });
 
   test("shows the next account nothing of the previous one after an offline restart", async () => {
-    const { device, restart } = await renderAppWithData();
+    const { device, restartApp } = await renderAppWithData();
     await switchAccount();
 
     act(() => device.update({ isOnline: false }));
-    await restart();
+    await restartApp();
 
     expect(await screen.findByText("You're offline")).toBeOnTheScreen();
     expect(screen.queryByText("Eagle Rare 10 Year")).toBeNull();
@@ -133,7 +133,7 @@ describe("a revoked session", () => {
   async function revokeSession() {
     const app = await renderAppWithData();
     fakeApi.reject("GET /me", 401, { code: "unauthorized", message: "Please sign in again." });
-    await app.restart();
+    await app.restartApp();
     return app;
   }
 
@@ -174,10 +174,10 @@ describe("a suspension", () => {
 
   test("ends when the server no longer reports it", async () => {
     const user = createUser({ isSuspended: true });
-    const { restart } = await renderApp({ user });
+    const { restartApp } = await renderApp({ user });
 
     fakeApi.respond("GET /me", { ...user, isSuspended: false });
-    await restart();
+    await restartApp();
 
     expect(await screen.findByText("Your hunt")).toBeOnTheScreen();
   });
@@ -219,8 +219,8 @@ describe("a screen that throws", () => {
   });
 
   test("offers a way back when a deep link opened it", async () => {
-    const { restart } = await crashScreen();
-    await restart("/profile");
+    const { restartApp } = await crashScreen();
+    await restartApp("/profile");
 
     await pressButton("Back to Bluetick");
 
@@ -228,13 +228,13 @@ describe("a screen that throws", () => {
   });
 
   test("is not rendered again from the cached data that made it throw", async () => {
-    const { restart } = await crashScreen();
+    const { restartApp } = await crashScreen();
     fakeApi.respond("GET /hunt-items", {
       ...createHuntItemPage([]),
       items: [{ ...createHuntItem(), bottle: null }],
       huntingCount: 1,
     });
-    await restart();
+    await restartApp();
     await screen.findByText("We lost the scent");
 
     fakeApi.respond("GET /hunt-items", createHuntItemPage([createHuntItem()]));

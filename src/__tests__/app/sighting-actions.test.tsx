@@ -3,7 +3,8 @@ import { addHours } from "date-fns/addHours";
 import { notificationAsync } from "expo-haptics";
 import { fakeApi } from "../support/fake-api";
 import { fillField, pressButton } from "../support/interactions";
-import { createSightingDetail, renderSighting } from "../support/sighting-screen";
+import { createSightingDetail } from "../support/sighting-factories";
+import { renderSighting } from "../support/sighting-steps";
 
 jest.mock("expo-haptics");
 

@@ -3,11 +3,8 @@ import { createBottle, createStore } from "../support/factories";
 import { fakeApi } from "../support/fake-api";
 import { pressButton } from "../support/interactions";
 import { advanceTime } from "../support/render-app";
-import {
-  createConfirmation,
-  createSightingDetail,
-  renderSighting,
-} from "../support/sighting-screen";
+import { createConfirmation, createSightingDetail } from "../support/sighting-factories";
+import { renderSighting } from "../support/sighting-steps";
 
 const PHOTO_LABEL = "Photo of Eagle Rare 10 Year";
 const BOX_LABEL = "Box around Eagle Rare 10 Year";
@@ -123,11 +120,11 @@ describe("the status", () => {
   });
 
   test("drops a cached sighting that has been hidden", async () => {
-    const { restart } = await renderSighting();
+    const { restartApp } = await renderSighting();
     await advanceTime(CACHE_WRITE_DELAY_MS);
     fakeApi.reject("GET /sightings/s1", 404, { code: "sighting_not_found", message: "Not found" });
 
-    await restart("/sightings/s1");
+    await restartApp("/sightings/s1");
 
     expect(await screen.findByText("No longer available")).toBeOnTheScreen();
   });
@@ -147,24 +144,24 @@ describe("the status", () => {
 });
 
 test("stays readable offline after a restart elsewhere", async () => {
-  const { device, restart } = await renderSighting();
+  const { device, restartApp } = await renderSighting();
   await advanceTime(CACHE_WRITE_DELAY_MS);
   act(() =>
     device.update({ isOnline: false, position: { lat: 38.3, lng: -85.7, accuracyMeters: 10 } }),
   );
 
-  await restart("/sightings/s1");
+  await restartApp("/sightings/s1");
 
   expect(await screen.findByText("$44.99")).toBeOnTheScreen();
   expect(screen.getByText("Offline")).toBeOnTheScreen();
 });
 
 test("says when the cached sighting could not be refreshed", async () => {
-  const { restart } = await renderSighting();
+  const { restartApp } = await renderSighting();
   await advanceTime(CACHE_WRITE_DELAY_MS);
   fakeApi.disconnect("GET /sightings/s1");
 
-  await restart("/sightings/s1");
+  await restartApp("/sightings/s1");
 
   expect(
     await screen.findByText("Couldn't refresh this sighting.", {}, { timeout: 5000 }),

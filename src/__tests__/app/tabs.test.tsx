@@ -1,8 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { createHuntItem, createHuntItemPage } from "../support/factories";
-import { pressControl } from "../support/controls";
 import { fakeApi } from "../support/fake-api";
-import { pressButton } from "../support/interactions";
+import { pressButton, pressControl } from "../support/interactions";
 import { advanceTime, renderApp } from "../support/render-app";
 
 test.each([

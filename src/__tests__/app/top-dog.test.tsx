@@ -1,10 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
 import { addHours } from "date-fns/addHours";
 import type { Leaderboard } from "@/lib/api/generated";
-import { createEntry, createLeaderboard, createOwnEntry } from "../support/community-factories";
+import { createEntry, createLeaderboard, createOwnEntry } from "../support/leaderboard-factories";
 import { fakeApi } from "../support/fake-api";
-import { pressButton } from "../support/interactions";
-import { pressControl, scrollToListEnd } from "../support/controls";
+import { pressButton, pressControl, scrollToListEnd } from "../support/interactions";
 import { renderApp } from "../support/render-app";
 
 const PODIUM = [
@@ -16,10 +15,6 @@ const PODIUM = [
 function renderTopDog(leaderboard: Leaderboard) {
   fakeApi.respond("GET /leaderboard", leaderboard);
   return renderApp({ path: "/top-dog" });
-}
-
-function getLastQuery() {
-  return fakeApi.getRequests("GET /leaderboard").at(-1)?.query;
 }
 
 describe("the ranking", () => {
@@ -102,7 +97,7 @@ describe("the period and scope", () => {
     await renderTopDog(createLeaderboard(PODIUM));
     await screen.findByText("rickhouse_7");
 
-    expect(getLastQuery()).toEqual({ period: "week", scope: "nearby" });
+    expect(fakeApi.getLastQuery("GET /leaderboard")).toEqual({ period: "week", scope: "nearby" });
   });
 
   test.each([
@@ -113,7 +108,10 @@ describe("the period and scope", () => {
 
     await pressControl("tab", label);
 
-    expect(getLastQuery()).toEqual({ period: expectedPeriod, scope: "nearby" });
+    expect(fakeApi.getLastQuery("GET /leaderboard")).toEqual({
+      period: expectedPeriod,
+      scope: "nearby",
+    });
   });
 
   test("the All chip requests every hunter", async () => {
@@ -121,7 +119,7 @@ describe("the period and scope", () => {
 
     await pressControl("radio", "All");
 
-    expect(getLastQuery()).toEqual({ period: "week", scope: "all" });
+    expect(fakeApi.getLastQuery("GET /leaderboard")).toEqual({ period: "week", scope: "all" });
   });
 
   test("the header says when the period ends", async () => {

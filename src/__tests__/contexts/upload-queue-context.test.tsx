@@ -17,7 +17,9 @@ async function renderAppWithWaitingReport() {
     device: { isOnline: false, nextPhotoUri: "file:///cache/1.jpg" },
   });
   const queue = getUploadQueue(user.id, adapters);
-  await act(async () => queue.submit(String(await queue.capture(CAPTURE_REQUEST)), REPORT));
+  await act(async () =>
+    queue.submitReport(String(await queue.capturePhoto(CAPTURE_REQUEST)), REPORT),
+  );
 
   async function reconnectDevice() {
     act(() => device.update({ isOnline: true }));

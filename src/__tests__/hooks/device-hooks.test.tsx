@@ -30,7 +30,7 @@ test("a permission's status follows the answer to the prompt", async () => {
     permissionAnswer: "denied",
   });
 
-  await act(() => result.current.request());
+  await act(() => result.current.requestPermission());
 
   await waitFor(() => expect(result.current.status).toBe("denied"));
 });

@@ -19,10 +19,10 @@ test("shows a new alert while the app is open", async () => {
 });
 
 test("does not show an alert again after a restart", async () => {
-  const { device, restart } = await renderApp();
+  const { device, restartApp } = await renderApp();
   await advanceTime(CHECK_INTERVAL_MS);
 
-  await restart();
+  await restartApp();
   await advanceTime(CHECK_INTERVAL_MS);
 
   expect(device.getState().notifications).toHaveLength(1);

@@ -1,5 +1,5 @@
 import { insertDayLabels, markPagesRead } from "@/lib/alert-list";
-import { createAlert, createAlertPage } from "../support/alert-factories";
+import { createAlert, createAlertPage } from "../support/sighting-factories";
 
 // Times have no offset, so that they are local in every time zone.
 const NOW = new Date("2027-01-09T08:00");

@@ -41,8 +41,8 @@ test("shows an alert once when two checks overlap", async () => {
 
 test("sends a waiting photo and its report with the stored session", async () => {
   const { queue, runTask } = await createSignedInPhone();
-  const photoId = String(await queue.capture(CAPTURE_REQUEST));
-  await queue.submit(photoId, REPORT);
+  const photoId = String(await queue.capturePhoto(CAPTURE_REQUEST));
+  await queue.submitReport(photoId, REPORT);
 
   await runTask();
 
@@ -53,7 +53,7 @@ test("sends a waiting photo and its report with the stored session", async () =>
 
 test("advances the queue although the alert check fails", async () => {
   const { queue, runTask } = await createSignedInPhone();
-  await queue.submit(String(await queue.capture(CAPTURE_REQUEST)), REPORT);
+  await queue.submitReport(String(await queue.capturePhoto(CAPTURE_REQUEST)), REPORT);
   fakeApi.disconnect("GET /notifications");
 
   await expect(runTask()).rejects.toMatchObject({ code: "unreachable" });

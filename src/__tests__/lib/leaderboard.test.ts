@@ -1,5 +1,5 @@
 import { formatOrdinal, formatPeriodEnd, formatRankProgress } from "@/lib/leaderboard";
-import { createEntry, createLeaderboard, createOwnEntry } from "../support/community-factories";
+import { createEntry, createLeaderboard, createOwnEntry } from "../support/leaderboard-factories";
 
 test.each([
   [1, "1st"],

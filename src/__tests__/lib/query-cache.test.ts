@@ -69,11 +69,11 @@ test("discards a cache of another version", async () => {
   expect(await getRestoredKeys()).toEqual([]);
 });
 
-test("clear also cancels a pending save", async () => {
-  const { queryClient, clear } = await openCache();
+test("clearCache also cancels a pending save", async () => {
+  const { queryClient, clearCache } = await openCache();
   queryClient.setQueryData(["alerts"], ["Weller"]);
 
-  await clear();
+  await clearCache();
   await jest.advanceTimersByTimeAsync(SAVE_DELAY_MS);
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);

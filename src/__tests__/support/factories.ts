@@ -1,6 +1,14 @@
 import { randomUUID } from "node:crypto";
 
-import type { Bottle, HuntItem, HuntItemPage, Sighting, Store, User } from "@/lib/api/generated";
+import type {
+  Bottle,
+  BottleResult,
+  HuntItem,
+  HuntItemPage,
+  Sighting,
+  Store,
+  User,
+} from "@/lib/api/generated";
 
 export function createUser(overrides: Partial<User> = {}): User {
   return {
@@ -109,4 +117,9 @@ export function createPage<Item>(
 export function createHuntItemPage(items: HuntItem[]): HuntItemPage {
   const baggedCount = items.filter((item) => item.status === "bagged").length;
   return { ...createPage(items), huntingCount: items.length - baggedCount, baggedCount };
+}
+
+export function createBottleResult(overrides: Partial<BottleResult> = {}): BottleResult {
+  const nearby = { storeCount: 0, lowestPriceCents: null, nearestDistanceMeters: null };
+  return { ...createBottle(), huntItem: null, nearby, ...overrides };
 }

@@ -68,6 +68,9 @@ export const fakeApi = {
   getRequests(route: Route): FakeRequest[] {
     return requests.filter((request) => request.route === route);
   },
+  getLastQuery(route: Route): FakeRequest["query"] | undefined {
+    return this.getRequests(route).at(-1)?.query;
+  },
 };
 
 beforeEach(() => {

@@ -17,7 +17,7 @@ import { withFakeNetwork } from "../../../dev/adapters/fake-network";
 import { createUser } from "./factories";
 import { API_URL, fakeApi } from "./fake-api";
 
-interface RenderOptions {
+export interface RenderOptions {
   path?: string;
   /** The signed-in user, whom GET /me also returns. Null starts signed out. */
   user?: User | null;
@@ -29,7 +29,7 @@ interface RenderedApp {
   device: FakeDevice;
   getPathname: () => string;
   /** Unmounts the app and starts it again with the same device and storage. */
-  restart: (path?: string) => Promise<void>;
+  restartApp: (path?: string) => Promise<void>;
 }
 
 /** Runs the fake timers that are due within `durationMs`, and the promises between them. */
@@ -70,7 +70,7 @@ export async function renderApp(options: RenderOptions = {}): Promise<RenderedAp
     adapters,
     device,
     getPathname: () => view.getPathname(),
-    restart: async (nextPath = "/") => {
+    restartApp: async (nextPath = "/") => {
       view.unmount();
       view = await startApp(adapters, nextPath);
     },

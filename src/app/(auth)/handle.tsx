@@ -22,7 +22,7 @@ function validateHandle({ value }: { value: string }): string | undefined {
 }
 
 export default function HandleScreen(): ReactElement {
-  const { update } = useSignUp();
+  const { updateSignUp } = useSignUp();
   const creation = useCreateAccount();
   const isHandleTaken = hasErrorCode(creation.error, "handle_taken");
   const form = useForm({
@@ -33,7 +33,7 @@ export default function HandleScreen(): ReactElement {
 
   return (
     <StepScreen
-      onBack={() => update({ sessionToken: null })}
+      onBack={() => updateSignUp({ sessionToken: null })}
       footer={
         <>
           {!isHandleTaken && <ErrorNotice message={creation.error?.message} />}

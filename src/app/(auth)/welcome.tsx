@@ -13,11 +13,11 @@ import {
 } from "@/lib/auth/birth-date";
 
 export default function WelcomeScreen(): ReactElement {
-  const { isUnderAge, update } = useSignUp();
+  const { isUnderAge, updateSignUp } = useSignUp();
 
   function checkAge(fields: BirthDateFields): void {
-    if (isOfLegalAge(fields, new Date())) update({ birthDate: formatBirthDate(fields) });
-    else update({ isUnderAge: true, sessionToken: null });
+    if (isOfLegalAge(fields, new Date())) updateSignUp({ birthDate: formatBirthDate(fields) });
+    else updateSignUp({ isUnderAge: true, sessionToken: null });
   }
 
   return (
@@ -32,7 +32,7 @@ export default function WelcomeScreen(): ReactElement {
           <Button
             variant="text"
             label="I mistyped my birthday"
-            onPress={() => update({ isUnderAge: false })}
+            onPress={() => updateSignUp({ isUnderAge: false })}
           />
         </EmptyState>
       ) : (

@@ -12,7 +12,7 @@ export function AlertSettingsNotice({
 }): ReactNode {
   const { toast } = useAdapters();
   const { mutate: updateMe, isPending } = useUpdateMe();
-  const { status, request, openSettings } = useNotificationPermission();
+  const { status, requestPermission, openSettings } = useNotificationPermission();
 
   function enableAlerts(): void {
     if (!isPending) updateMe({ alertsOn: true }, { onError: (error) => toast.show(error.message) });
@@ -37,7 +37,7 @@ export function AlertSettingsNotice({
       action={
         status === "blocked"
           ? { label: "Settings", onPress: () => void openSettings() }
-          : { label: "Turn on", onPress: () => void request() }
+          : { label: "Turn on", onPress: () => void requestPermission() }
       }
     />
   );

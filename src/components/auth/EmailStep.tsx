@@ -28,7 +28,7 @@ function validateEmail({ value }: { value: string }): string | undefined {
 }
 
 export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactElement {
-  const { hasSessionExpired, update } = useSignUp();
+  const { hasSessionExpired, updateSignUp } = useSignUp();
   const codeRequest = useRequestCode();
   const form = useForm({
     defaultValues: { email: initialEmail },
@@ -40,7 +40,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
   });
 
   return (
-    <StepScreen onBack={() => update({ birthDate: null, hasSessionExpired: false })}>
+    <StepScreen onBack={() => updateSignUp({ birthDate: null, hasSessionExpired: false })}>
       <Circle size={64} backgroundColor={brand.navy}>
         <Logo size={46} />
       </Circle>

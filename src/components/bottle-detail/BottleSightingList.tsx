@@ -39,7 +39,7 @@ function NearestStoresMap({ sightings }: { sightings: Sighting[] }): ReactNode {
 
 interface BottleSightingListProps {
   query: SightingsQuery;
-  refresh: () => Promise<unknown>;
+  onRefresh: () => Promise<unknown>;
   header: ReactNode;
   empty: ReactNode;
 }

@@ -6,7 +6,7 @@ interface CenteredBox {
   height: number;
 }
 
-/** Coordinates are in a 60x100 view box; boxes are centred horizontally. */
+/** Coordinates are in a 60x100 view box; boxes are centered horizontally. */
 interface BottleArtwork {
   outline: string;
   gradient: readonly [start: string, end: string];
@@ -98,7 +98,7 @@ export const BOTTLE_ARTWORK: Record<BottleCategory, BottleArtwork> = {
 
 const CAP_COLORS = ["#24456F", "#7A1F26", "#2F5D3F", "#3A3A40", "#7A5630", "#5B2F5E"] as const;
 
-/** The same brand always gets the same colour. */
+/** The same brand always gets the same color. */
 export function getCapColor(brandName: string): string {
   const codeSum = Array.from(brandName).reduce(
     (sum, character) => sum + character.charCodeAt(0),

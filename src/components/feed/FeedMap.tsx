@@ -24,12 +24,12 @@ export function FeedMap({ query, feedType }: FeedMapProps): ReactNode {
   const [pressedPinId, setPressedPinId] = useState<string>();
   const formatDistance = useFormatDistance();
   const sightings = getPageItems(query.data);
-  const selected = sightings.find(({ id }) => id === pressedPinId) ?? sightings[0];
-  if (!selected) return null;
-  const storeSightings = sightings.filter(({ storeId }) => storeId === selected.storeId);
+  const selectedSighting = sightings.find(({ id }) => id === pressedPinId) ?? sightings[0];
+  if (!selectedSighting) return null;
+  const storeSightings = sightings.filter(({ storeId }) => storeId === selectedSighting.storeId);
   const storeSummary = joinDetails([
-    `${formatCount(storeSightings.length, "find")} at ${selected.store.name}`,
-    selected.distanceMeters !== null && formatDistance(selected.distanceMeters),
+    `${formatCount(storeSightings.length, "find")} at ${selectedSighting.store.name}`,
+    selectedSighting.distanceMeters !== null && formatDistance(selectedSighting.distanceMeters),
   ]);
 
   return (

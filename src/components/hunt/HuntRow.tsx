@@ -14,7 +14,7 @@ import { getFreshness } from "@/lib/freshness";
 import { MOTION_DURATION_MS } from "@/theme/tokens";
 import { SwipeRow, type SwipeAction } from "./SwipeRow";
 
-const TOGGLE_ACTIONS: Record<HuntStatus, Omit<SwipeAction, "run">> = {
+const TOGGLE_ACTIONS: Record<HuntStatus, Omit<SwipeAction, "onSelect">> = {
   hunting: { label: "Bagged", icon: "shopping-outline", color: "fresh" },
   bagged: { label: "Hunt again", icon: "target", color: "secondary" },
 };
@@ -64,20 +64,24 @@ export function HuntRow({
   const sighting = isHunting ? item.latestSighting : null;
   const statusLabel = isHunting ? "Hunting" : "Bagged";
   const accessibilityActions = [
-    { name: "toggleBagged", label: isHunting ? "Mark Bagged" : "Hunt again", run: onToggleBagged },
-    { name: "editMaxPrice", label: "Set maximum price", run: onEditMaxPrice },
-    { name: "delete", label: "Delete", run: onDelete },
+    {
+      name: "toggleBagged",
+      label: isHunting ? "Mark Bagged" : "Hunt again",
+      onSelect: onToggleBagged,
+    },
+    { name: "editMaxPrice", label: "Set maximum price", onSelect: onEditMaxPrice },
+    { name: "delete", label: "Delete", onSelect: onDelete },
   ];
 
   return (
     <Animated.View entering={isEntering ? FadeIn.duration(MOTION_DURATION_MS) : undefined}>
       <SwipeRow
-        rightwardAction={{ ...TOGGLE_ACTIONS[item.status], run: onToggleBagged }}
+        rightwardAction={{ ...TOGGLE_ACTIONS[item.status], onSelect: onToggleBagged }}
         leftwardAction={{
           label: "Delete",
           icon: "trash-can-outline",
           color: "error",
-          run: onDelete,
+          onSelect: onDelete,
         }}
       >
         {(isDragging) => (
@@ -105,7 +109,9 @@ export function HuntRow({
             }}
             accessibilityActions={accessibilityActions.map(({ name, label }) => ({ name, label }))}
             onAccessibilityAction={({ nativeEvent }) =>
-              void accessibilityActions.find(({ name }) => name === nativeEvent.actionName)?.run()
+              void accessibilityActions
+                .find(({ name }) => name === nativeEvent.actionName)
+                ?.onSelect()
             }
           />
         )}

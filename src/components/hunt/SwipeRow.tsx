@@ -18,7 +18,7 @@ export interface SwipeAction {
   label: string;
   icon: IconName;
   color: ColorName;
-  run: () => Promise<void>;
+  onSelect: () => Promise<void>;
 }
 
 interface SwipeRowProps {
@@ -64,7 +64,7 @@ export function SwipeRow({ rightwardAction, leftwardAction, children }: SwipeRow
     const action = direction === SwipeDirection.RIGHT ? rightwardAction : leftwardAction;
     const runAction = (): void => {
       // The row is still mounted afterwards only if the action failed.
-      void action.run().then(() => {
+      void action.onSelect().then(() => {
         swipeableRef.current?.close();
         collapseProgress.set(0);
       });

@@ -3,7 +3,7 @@ import Svg, { Path } from "react-native-svg";
 
 import { brand } from "@/theme/tokens";
 
-/** The pin's tip is at the bottom centre. */
+/** The pin's tip is at the bottom center. */
 export function HomePin(): ReactElement {
   return (
     <Svg height={48} viewBox="0 0 44 48" width={44}>

@@ -8,7 +8,7 @@ interface PinLabelProps {
   isSelected: boolean;
 }
 
-/** The map is light in both themes, so its markers use the brand's colours. */
+/** The map is light in both themes, so its markers use the brand's colors. */
 export function PinLabel({ label, isSelected }: PinLabelProps): ReactElement {
   return (
     <View style={styles.touchTarget}>

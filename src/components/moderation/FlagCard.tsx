@@ -16,8 +16,8 @@ import { ReporterRow } from "./ReporterRow";
 
 export function FlagCard({ flag }: { flag: FlaggedSighting }): ReactNode {
   const { id, bottle, store, priceCents } = flag.sighting;
-  const dismiss = useDismissFlags(id);
-  const hide = useHideSighting(id);
+  const dismissMutation = useDismissFlags(id);
+  const hideMutation = useHideSighting(id);
 
   return (
     <Card isPadded={false}>
@@ -33,7 +33,7 @@ export function FlagCard({ flag }: { flag: FlaggedSighting }): ReactNode {
         <FlagReasons flag={flag} />
       </ListRow>
       <View style={styles.decision}>
-        <ErrorNotice message={dismiss.error?.message} />
+        <ErrorNotice message={dismissMutation.error?.message} />
         <View style={styles.buttons}>
           <Button
             label="Dismiss"
@@ -41,9 +41,9 @@ export function FlagCard({ flag }: { flag: FlaggedSighting }): ReactNode {
             icon="check"
             variant="positive"
             isCompact
-            isLoading={dismiss.isPending}
+            isLoading={dismissMutation.isPending}
             style={styles.button}
-            onPress={dismiss.mutate}
+            onPress={dismissMutation.mutate}
           />
           <DecisionButton
             label="Hide"
@@ -51,9 +51,9 @@ export function FlagCard({ flag }: { flag: FlaggedSighting }): ReactNode {
             icon="eye-off-outline"
             variant="outlined"
             isCompact
-            isDisabled={dismiss.isPending}
+            isDisabled={dismissMutation.isPending}
             style={styles.button}
-            mutation={hide}
+            mutation={hideMutation}
             dialog={{
               title: "Hide this sighting?",
               message: `Hunters won't see ${bottle.name} at ${store.name}, and its points are taken back. This can't be undone.`,

@@ -67,6 +67,6 @@ export function MergeForm({ initialSource }: { initialSource?: Bottle }): ReactN
 
 const styles = StyleSheet.create({
   targetHeader: { flexDirection: "row", alignItems: "flex-end", justifyContent: "space-between" },
-  // Negative margins centre the 44-point target on the label without adding height.
+  // Negative margins center the 44-point target on the label without adding height.
   swap: { marginTop: -9, marginBottom: -17 },
 });

@@ -12,14 +12,14 @@ import { MIN_TOUCH_TARGET, spacing } from "@/theme/tokens";
 import { DecisionButton } from "./DecisionButton";
 
 function SuspendButton({ hunter }: { hunter: Hunter }): ReactNode {
-  const suspend = useSuspendUser(hunter);
+  const suspension = useSuspendUser(hunter);
   return (
     <DecisionButton
       label="Suspend"
       accessibilityLabel={`Suspend ${hunter.handle}`}
       variant="text"
       isCompact
-      mutation={suspend}
+      mutation={suspension}
       dialog={{
         title: "Suspend this hunter?",
         message: `@${hunter.handle} can't use Bluetick until a moderator reinstates them. Their sightings stay up unless you hide them.`,

@@ -15,7 +15,7 @@ import { getPageItems } from "@/lib/paging";
 import { spacing } from "@/theme/tokens";
 
 function SuspensionRow({ hunter }: { hunter: Hunter }): ReactNode {
-  const reinstate = useReinstateUser(hunter);
+  const reinstatement = useReinstateUser(hunter);
   return (
     <View style={styles.row}>
       <Card isPadded={false}>
@@ -28,13 +28,13 @@ function SuspensionRow({ hunter }: { hunter: Hunter }): ReactNode {
               accessibilityLabel={`Reinstate ${hunter.handle}`}
               variant="tonal"
               isCompact
-              isLoading={reinstate.isPending}
-              onPress={reinstate.mutate}
+              isLoading={reinstatement.isPending}
+              onPress={reinstatement.mutate}
             />
           }
         />
       </Card>
-      <ErrorNotice message={reinstate.error?.message} />
+      <ErrorNotice message={reinstatement.error?.message} />
     </View>
   );
 }

@@ -16,8 +16,11 @@ export function DiscardDialog({
   onDismiss,
   onDiscarded = onDismiss,
 }: DiscardDialogProps): ReactNode {
-  const { discard } = useUploadQueue();
-  const { mutate, isPending, error } = useMutation({ mutationFn: discard, onSuccess: onDiscarded });
+  const { discardPhoto } = useUploadQueue();
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: discardPhoto,
+    onSuccess: onDiscarded,
+  });
   return (
     <ConfirmDialog
       isVisible={photoId !== null}

@@ -52,7 +52,7 @@ interface QueueRowProps {
 }
 
 export function QueueRow({ item, layout, onDiscard }: QueueRowProps): ReactNode {
-  const { retry } = useUploadQueue();
+  const { retryPhoto } = useUploadQueue();
   const status = getQueueStatus(item, useIsOnline());
   const subtitle = joinDetails([
     MODE_LABELS[item.mode],
@@ -70,7 +70,7 @@ export function QueueRow({ item, layout, onDiscard }: QueueRowProps): ReactNode 
       isCompact
       label={status.action === "review" ? "Review" : "Retry"}
       variant={isCompact && status.action === "retry" ? "text" : "tonal"}
-      onPress={status.action === "review" ? openReview : () => void retry(item.id)}
+      onPress={status.action === "review" ? openReview : () => void retryPhoto(item.id)}
     />
   );
   // A compact row has no room for both, and Review can discard the photo too.

@@ -13,7 +13,7 @@ interface PermissionRequestProps {
 
 function PermissionRequest({ permission, ...explanation }: PermissionRequestProps): ReactNode {
   const canPrompt = permission.status === "denied";
-  const promptAction = { label: "Allow", onPress: () => void permission.request() };
+  const promptAction = { label: "Allow", onPress: () => void permission.requestPermission() };
   const settingsAction = { label: "Open Settings", onPress: () => void permission.openSettings() };
   return (
     <EmptyState {...explanation} tone="aging" action={canPrompt ? promptAction : settingsAction}>

@@ -11,7 +11,7 @@ import { spacing } from "@/theme/tokens";
 
 export function PhotoActions({ photo }: { photo: QueueItem }): ReactNode {
   const { crashReporter } = useAdapters();
-  const { discard } = useUploadQueue();
+  const { discardPhoto } = useUploadQueue();
   const capture = useTakePhoto();
   const [isDiscardVisible, setIsDiscardVisible] = useState(false);
   const { mode, suggestedBottleId } = photo;
@@ -19,7 +19,7 @@ export function PhotoActions({ photo }: { photo: QueueItem }): ReactNode {
   function replacePhoto(newPhotoId: string | null): void {
     if (!newPhotoId) return;
     router.setParams({ photoId: newPhotoId });
-    discard(photo.id).catch(crashReporter.recordError);
+    discardPhoto(photo.id).catch(crashReporter.recordError);
   }
 
   function handleDiscarded(): void {

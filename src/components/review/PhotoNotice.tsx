@@ -8,7 +8,7 @@ import type { QueueItem } from "@/lib/upload-queue/queue-item";
 
 /** Says how far the photo is on its way to being read, or that it held too many bottles. */
 export function PhotoNotice({ photo }: { photo: QueueItem }): ReactNode {
-  const { retry } = useUploadQueue();
+  const { retryPhoto } = useUploadQueue();
   const isOnline = useIsOnline();
   const { analysis, failure } = photo;
 
@@ -26,7 +26,7 @@ export function PhotoNotice({ photo }: { photo: QueueItem }): ReactNode {
 
   const { icon, tone, title, action } = getQueueStatus(photo, isOnline);
   const retryAction =
-    action === "retry" ? { label: "Retry", onPress: () => void retry(photo.id) } : undefined;
+    action === "retry" ? { label: "Retry", onPress: () => void retryPhoto(photo.id) } : undefined;
   if (failure)
     return <Notice tone={tone} icon={icon} message={failure.message} action={retryAction} />;
   if (isOnline && !retryAction) {

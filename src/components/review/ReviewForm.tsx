@@ -25,7 +25,7 @@ import { NoItemsCard } from "./NoItemsCard";
 import { PhotoActions } from "./PhotoActions";
 import { PhotoNotice } from "./PhotoNotice";
 import { ReviewPhoto } from "./ReviewPhoto";
-import { StoreCard } from "./StoreCard";
+import { StoreChoiceCard } from "./StoreChoiceCard";
 import { SubmitBar } from "./SubmitBar";
 import { SuggestionCard } from "./SuggestionCard";
 import { useCardScroll } from "./use-card-scroll";
@@ -95,7 +95,7 @@ export function ReviewForm({ photo }: { photo: QueueItem }): ReactNode {
           <ReviewPhoto photo={photo} rows={rows} isReading={isReading} />
           <PhotoNotice photo={photo} />
           <View ref={createCardRef(STORE_CARD_ID)} style={styles.store}>
-            <StoreCard
+            <StoreChoiceCard
               position={photo.position}
               choice={storeChoice}
               error={storeError}

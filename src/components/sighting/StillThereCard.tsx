@@ -10,7 +10,7 @@ import { useNow } from "@/hooks/use-now";
 import { usePosition } from "@/hooks/use-position";
 import type { ConfirmationKind, PointAward, Sighting } from "@/lib/api/generated";
 import { PositionError } from "@/lib/position-error";
-import { getThankYouMessage } from "@/lib/upload-queue/thank-you-message";
+import { getThankYouMessage } from "@/lib/thank-you-message";
 import { MOTION_DURATION_MS } from "@/theme/tokens";
 import { ActionCard } from "./ActionCard";
 

@@ -21,9 +21,8 @@ interface StoreChecklistProps {
 }
 
 export function StoreChecklist({ store, refreshStore }: StoreChecklistProps): ReactNode {
-  const { query, sightings, answersBySightingId, submitAnswer, reload } = useStoreChecklist(
-    store.id,
-  );
+  const { query, sightings, answersBySightingId, submitAnswer, reloadSightings } =
+    useStoreChecklist(store.id);
   const remainingCount = sightings.filter(
     ({ id, isOwn, nextConfirmationAt }) =>
       !isOwn && !nextConfirmationAt && !answersBySightingId[id],
@@ -35,7 +34,7 @@ export function StoreChecklist({ store, refreshStore }: StoreChecklistProps): Re
     <PagedList
       query={query}
       items={sightings}
-      refresh={() => Promise.all([refreshStore(), reload()])}
+      onRefresh={() => Promise.all([refreshStore(), reloadSightings()])}
       gap={0}
       keyExtractor={(sighting) => sighting.id}
       renderItem={(sighting, index) => (

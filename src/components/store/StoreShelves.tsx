@@ -37,7 +37,7 @@ export function StoreShelves({ store, query, refreshStore }: StoreShelvesProps):
     <PagedList
       query={query}
       items={sightings}
-      refresh={() => Promise.all([refreshStore(), query.refetch()])}
+      onRefresh={() => Promise.all([refreshStore(), query.refetch()])}
       renderItem={renderSighting}
       keyExtractor={(sighting) => sighting.id}
       header={

@@ -48,7 +48,7 @@ export function createAuthStore(
     if (previousState.status !== "signedIn") return;
     await Promise.all([
       deleteSession(secureStore),
-      previousState.cache.clear(),
+      previousState.cache.clearCache(),
       notifications.dismissAll(),
     ]);
   }

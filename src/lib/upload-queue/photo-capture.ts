@@ -21,7 +21,7 @@ async function enqueuePhoto(
 
   // One write, so that a photo is never both pending and queued.
   const otherPhotos = store.getState().photos.filter(({ id }) => id !== capture.id);
-  await store.update({
+  await store.saveState({
     photos: [...otherPhotos, createQueuedPhoto(capture)],
     pendingCapture: null,
   });
@@ -40,19 +40,19 @@ export async function capturePhoto(
 
   try {
     // Android can kill the app while the camera is open.
-    await store.update({ pendingCapture: { ...capture, sourceUri: null } });
+    await store.saveState({ pendingCapture: { ...capture, sourceUri: null } });
     const photo = await adapters.camera.takePhoto();
     if (!photo) return null;
 
     const takenAt = new Date().toISOString();
-    await store.update({ pendingCapture: { ...capture, takenAt, sourceUri: photo.uri } });
+    await store.saveState({ pendingCapture: { ...capture, takenAt, sourceUri: photo.uri } });
     // Android delivers no fix while the camera app is in front, so a second one may be needed.
     const position =
       (await newPosition) ?? (await adapters.location.getPosition()) ?? request.position;
     await enqueuePhoto(store, adapters, { ...capture, takenAt, position }, photo.uri);
     return capture.id;
   } finally {
-    await store.update({ pendingCapture: null });
+    await store.saveState({ pendingCapture: null });
   }
 }
 
@@ -65,10 +65,10 @@ export async function recoverPhoto(store: QueueStore, adapters: Adapters): Promi
   try {
     const uri = sourceUri ?? (await adapters.camera.getPendingPhoto())?.uri;
     if (uri === undefined) return null;
-    await store.update({ pendingCapture: { ...capture, sourceUri: uri } });
+    await store.saveState({ pendingCapture: { ...capture, sourceUri: uri } });
     await enqueuePhoto(store, adapters, capture, uri);
     return capture.id;
   } finally {
-    await store.update({ pendingCapture: null });
+    await store.saveState({ pendingCapture: null });
   }
 }

@@ -14,9 +14,9 @@ interface Attempt {
 
 export interface QueueRunner {
   /** Runs the queue until every caller, app or background task, has called the returned function. */
-  start: (api: QueueApi) => () => void;
+  startQueue: (api: QueueApi) => () => void;
   /** Starts every step that is due, and sets a timer for the next one. */
-  advance: () => void;
+  startDueSteps: () => void;
   /** Makes every waiting step due now. */
   skipDelays: () => Promise<void>;
   getAttempt: (photoId: string) => Attempt | undefined;
@@ -59,12 +59,12 @@ export function createQueueRunner(
       .catch(crashReporter.recordError)
       .finally(() => {
         attempts.delete(photo.id);
-        advance();
+        startDueSteps();
       });
     attempts.set(photo.id, { step, controller, completion });
   }
 
-  function advance(): void {
+  function startDueSteps(): void {
     clearTimeout(timer);
     const api = apis.at(-1);
     if (!api || !connectivity.isOnline()) return;
@@ -77,21 +77,21 @@ export function createQueueRunner(
       if (delayMs > 0) delaysMs.push(delayMs);
       else startAttempt(photo, step, api);
     }
-    if (delaysMs.length > 0) timer = setTimeout(advance, Math.min(...delaysMs));
+    if (delaysMs.length > 0) timer = setTimeout(startDueSteps, Math.min(...delaysMs));
   }
 
   async function skipDelays(): Promise<void> {
     await store.loading;
     const photos = store.getState().photos.map((photo) => ({ ...photo, nextAttemptAtMs: null }));
-    await store.update({ photos }).finally(advance);
+    await store.saveState({ photos }).finally(startDueSteps);
   }
 
-  function start(api: QueueApi): () => void {
+  function startQueue(api: QueueApi): () => void {
     apis.push(api);
     const unsubscribe = connectivity.subscribe(
       () => void skipDelays().catch(crashReporter.recordError),
     );
-    store.loading.then(advance, crashReporter.recordError);
+    store.loading.then(startDueSteps, crashReporter.recordError);
 
     return () => {
       unsubscribe();
@@ -110,8 +110,8 @@ export function createQueueRunner(
   }
 
   return {
-    start,
-    advance,
+    startQueue,
+    startDueSteps,
     skipDelays,
     getAttempt: (photoId) => attempts.get(photoId),
     waitUntilIdle,

@@ -71,7 +71,7 @@ async function sendReport(
   // a file without a record would never be deleted.
   await photoFiles.remove(getFileName(id));
   const { photos, unseenResults } = store.getState();
-  await store.update({
+  await store.saveState({
     photos: photos.filter((photo) => photo.id !== id),
     unseenResults: [...unseenResults, result],
   });

@@ -27,12 +27,12 @@ export interface QueueState extends PersistedState {
   upload: UploadProgress | null;
 }
 
-/** An update applies at once and resolves when it is on disk. Await `loading` before the first. */
+/** A change applies at once and resolves when it is on disk. Await `loading` before the first. */
 export interface QueueStore {
   loading: Promise<void>;
   getState: () => QueueState;
   subscribe: (listener: () => void) => () => void;
-  update: (changes: Partial<PersistedState>) => Promise<void>;
+  saveState: (changes: Partial<PersistedState>) => Promise<void>;
   updatePhoto: (photoId: string, changes: Partial<QueuedPhoto>) => Promise<void>;
   setUpload: (upload: UploadProgress | null) => void;
 }
@@ -59,7 +59,7 @@ export function createQueueStore(userId: string): QueueStore {
     setState({ ...persistedState, isLoaded: true });
   }
 
-  async function update(changes: Partial<PersistedState>): Promise<void> {
+  async function saveState(changes: Partial<PersistedState>): Promise<void> {
     setState(changes);
     const { photos, pendingCapture, unseenResults } = state;
     await AsyncStorage.setItem(
@@ -75,9 +75,9 @@ export function createQueueStore(userId: string): QueueStore {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    update,
+    saveState,
     updatePhoto: (photoId, changes) =>
-      update({
+      saveState({
         photos: state.photos.map((photo) =>
           photo.id === photoId ? { ...photo, ...changes } : photo,
         ),

@@ -14,24 +14,25 @@ import {
 } from "./queued-photo";
 
 /** `waiting`: the report is stored, and the queue sends it as soon as it can. */
-type SubmitResult = { status: "sent" | "waiting" } | { status: "rejected"; error: QueueError };
+export type SubmitResult =
+  { status: "sent" | "waiting" } | { status: "rejected"; error: QueueError };
 
 export interface QueueActions {
   /** Opens the camera. Resolves to the queued photo's id, or null if the user cancels. */
-  capture: (request: CaptureRequest) => Promise<string | null>;
+  capturePhoto: (request: CaptureRequest) => Promise<string | null>;
   /** Also clears the photo's `rejection`, whose item index an edit can invalidate. */
   saveDraft: (photoId: string, draft: unknown) => Promise<void>;
-  submit: (photoId: string, report: Report) => Promise<SubmitResult>;
-  retry: (photoId: string) => Promise<void>;
-  discard: (photoId: string) => Promise<void>;
-  discardAll: () => Promise<void>;
+  submitReport: (photoId: string, report: Report) => Promise<SubmitResult>;
+  retryPhoto: (photoId: string) => Promise<void>;
+  discardPhoto: (photoId: string) => Promise<void>;
+  discardAllPhotos: () => Promise<void>;
 }
 
 export interface UploadQueue
   extends
     QueueActions,
     Pick<QueueStore, "getState" | "subscribe">,
-    Pick<QueueRunner, "start" | "advance" | "skipDelays" | "waitUntilIdle"> {
+    Pick<QueueRunner, "startQueue" | "startDueSteps" | "skipDelays" | "waitUntilIdle"> {
   /** Queues the photo of a capture during which the app was killed, and resolves to its id. */
   recoverCapture: () => Promise<string | null>;
   /** Returns each accepted report's result once. */
@@ -53,11 +54,11 @@ function createUploadQueue(userId: string, adapters: Adapters): UploadQueue {
       return await getPhotoId();
     } finally {
       isCapturing = false;
-      runner.advance();
+      runner.startDueSteps();
     }
   }
 
-  async function submit(photoId: string, report: Report): Promise<SubmitResult> {
+  async function submitReport(photoId: string, report: Report): Promise<SubmitResult> {
     const saving = store.updatePhoto(photoId, {
       ...NO_ATTEMPTS,
       report,
@@ -71,7 +72,7 @@ function createUploadQueue(userId: string, adapters: Adapters): UploadQueue {
     }
     await saving;
 
-    runner.advance();
+    runner.startDueSteps();
     // An upload can take minutes, so only the report request itself is awaited.
     const attempt = runner.getAttempt(photoId);
     if (attempt?.step === "report") await attempt.completion;
@@ -81,11 +82,11 @@ function createUploadQueue(userId: string, adapters: Adapters): UploadQueue {
     return { status: photo ? "waiting" : "sent" };
   }
 
-  async function discard(photoId: string): Promise<void> {
+  async function discardPhoto(photoId: string): Promise<void> {
     await adapters.photoFiles.remove(getFileName(photoId));
     const { photos } = store.getState();
     runner.getAttempt(photoId)?.controller.abort();
-    await store.update({ photos: photos.filter(({ id }) => id !== photoId) });
+    await store.saveState({ photos: photos.filter(({ id }) => id !== photoId) });
 
     const isUploaded = photos.some(
       ({ id, uploadedAtMs }) => id === photoId && uploadedAtMs !== null,
@@ -97,30 +98,30 @@ function createUploadQueue(userId: string, adapters: Adapters): UploadQueue {
   return {
     getState: store.getState,
     subscribe: store.subscribe,
-    start: (newApi) => {
+    startQueue: (newApi) => {
       api = newApi;
-      return runner.start(newApi);
+      return runner.startQueue(newApi);
     },
-    advance: runner.advance,
+    startDueSteps: runner.startDueSteps,
     skipDelays: runner.skipDelays,
     waitUntilIdle: runner.waitUntilIdle,
-    capture: (request) => runCapture(() => capturePhoto(store, adapters, request)),
+    capturePhoto: (request) => runCapture(() => capturePhoto(store, adapters, request)),
     recoverCapture: () => {
-      // If Android destroyed the activity but kept the process, `capture` may never settle.
+      // If Android destroyed the activity but kept the process, `capturePhoto` may never settle.
       isCapturing = false;
       return runCapture(() => recoverPhoto(store, adapters));
     },
     saveDraft: (photoId, draft) => store.updatePhoto(photoId, { draft, rejection: null }),
-    submit,
-    retry: (photoId) =>
-      store.updatePhoto(photoId, { ...NO_ATTEMPTS, failure: null }).finally(runner.advance),
-    discard,
-    discardAll: async () => {
-      await Promise.all(store.getState().photos.map(({ id }) => discard(id)));
+    submitReport,
+    retryPhoto: (photoId) =>
+      store.updatePhoto(photoId, { ...NO_ATTEMPTS, failure: null }).finally(runner.startDueSteps),
+    discardPhoto,
+    discardAllPhotos: async () => {
+      await Promise.all(store.getState().photos.map(({ id }) => discardPhoto(id)));
     },
     takeUnseenResults: async () => {
       const { unseenResults } = store.getState();
-      if (unseenResults.length > 0) await store.update({ unseenResults: [] });
+      if (unseenResults.length > 0) await store.saveState({ unseenResults: [] });
       return unseenResults;
     },
   };

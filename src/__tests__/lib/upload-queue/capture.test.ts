@@ -47,14 +47,17 @@ test("takes another fix when none arrived while the camera was open", async () =
 test("queues nothing when the camera is cancelled", async () => {
   const phone = await createTestPhone({ nextPhotoUri: null });
 
-  expect(await phone.queue.capture(CAPTURE_REQUEST)).toBeNull();
+  expect(await phone.queue.capturePhoto(CAPTURE_REQUEST)).toBeNull();
   expect(phone.getItems()).toEqual([]);
 });
 
 test("queues one photo for a double tap", async () => {
   const phone = await createTestPhone();
 
-  await Promise.all([phone.queue.capture(CAPTURE_REQUEST), phone.queue.capture(CAPTURE_REQUEST)]);
+  await Promise.all([
+    phone.queue.capturePhoto(CAPTURE_REQUEST),
+    phone.queue.capturePhoto(CAPTURE_REQUEST),
+  ]);
 
   expect(phone.getItems()).toHaveLength(1);
 });
@@ -63,7 +66,7 @@ test("rejects when the photo cannot be saved", async () => {
   const phone = await createTestPhone();
   jest.spyOn(phone.adapters.photoFiles, "save").mockRejectedValue(new Error("No space left"));
 
-  await expect(phone.queue.capture(CAPTURE_REQUEST)).rejects.toThrow("No space left");
+  await expect(phone.queue.capturePhoto(CAPTURE_REQUEST)).rejects.toThrow("No space left");
   expect(phone.getItems()).toEqual([]);
 });
 
@@ -71,7 +74,7 @@ describe("when Android kills the app while the camera is open", () => {
   async function createPhoneWithOpenCamera() {
     const phone = await createTestPhone();
     jest.spyOn(phone.adapters.camera, "takePhoto").mockReturnValue(new Promise(() => undefined));
-    void phone.queue.capture({ ...CAPTURE_REQUEST, mode: "single" });
+    void phone.queue.capturePhoto({ ...CAPTURE_REQUEST, mode: "single" });
     await advanceTime();
     return phone;
   }
@@ -82,8 +85,8 @@ describe("when Android kills the app while the camera is open", () => {
       .spyOn(phone.adapters.camera, "getPendingPhoto")
       .mockResolvedValue({ uri: "file:///cache/2.jpg" });
 
-    await phone.restart();
-    await phone.restart();
+    await phone.restartApp();
+    await phone.restartApp();
 
     expect(phone.getItems()).toMatchObject([
       { mode: "single", position: { lat: 38.25, lng: -85.75 } },
@@ -102,7 +105,7 @@ describe("when Android kills the app while the camera is open", () => {
   test("queues nothing if no photo was taken", async () => {
     const phone = await createPhoneWithOpenCamera();
 
-    await phone.restart();
+    await phone.restartApp();
 
     expect(phone.getItems()).toEqual([]);
   });
@@ -116,10 +119,10 @@ test.each([
   async (_moment, effectCount) => {
     const phone = await createTestPhone();
     phone.killAfter(effectCount);
-    void phone.queue.capture(CAPTURE_REQUEST);
+    void phone.queue.capturePhoto(CAPTURE_REQUEST);
     await advanceTime();
 
-    await phone.restart();
+    await phone.restartApp();
 
     expect(phone.getStatuses()).toEqual(["ready"]);
   },

@@ -12,18 +12,20 @@ interface Scenario {
   confirmedUris: Set<string>;
 }
 
-type Event = [name: string, apply: (scenario: Scenario, eventIndex: number) => unknown];
+type Event = [name: string, applyEvent: (scenario: Scenario, eventIndex: number) => unknown];
 
 // A call into a killed process never settles, so the events do not await the queue.
 function capturePhoto({ phone, confirmedUris }: Scenario, eventIndex: number) {
   const uri = `file:///cache/${eventIndex}.jpg`;
   phone.device.update({ nextPhotoUri: uri });
-  void phone.queue.capture(CAPTURE_REQUEST).then((photoId) => photoId && confirmedUris.add(uri));
+  void phone.queue
+    .capturePhoto(CAPTURE_REQUEST)
+    .then((photoId) => photoId && confirmedUris.add(uri));
 }
 
 function submitReports({ phone }: Scenario) {
   for (const { id, report, failure } of phone.getItems()) {
-    if (!report && !failure) void phone.queue.submit(id, REPORT);
+    if (!report && !failure) void phone.queue.submitReport(id, REPORT);
   }
 }
 
@@ -34,7 +36,7 @@ function createFaultEvent(name: string, ...faults: Fault[]): Event {
 const eventArbitrary = fc.oneof(
   fc.constantFrom<Event>(["capture", capturePhoto], ["submit", submitReports]),
   fc.constantFrom<Event>(
-    ["restart", ({ phone }) => phone.restart()],
+    ["restart", ({ phone }) => phone.restartApp()],
     ["disconnect", ({ phone }) => phone.setOnline(false)],
     ["reconnect", ({ phone }) => phone.setOnline(true)],
   ),
@@ -67,13 +69,13 @@ async function runScenario(events: Event[]) {
   const scenario = { phone, confirmedUris: new Set<string>() };
   const save = jest.spyOn(phone.adapters.photoFiles, "save");
 
-  for (const [eventIndex, [, apply]] of events.entries()) {
-    await apply(scenario, eventIndex);
+  for (const [eventIndex, [, applyEvent]] of events.entries()) {
+    await applyEvent(scenario, eventIndex);
     await advanceTime();
   }
 
   phone.server.faults.length = 0;
-  await phone.restart();
+  await phone.restartApp();
   await phone.setOnline(true);
   submitReports(scenario);
   await advanceTime(2 * HOUR_MS);
@@ -110,7 +112,7 @@ test("after a Retry of the failed photos, each photo is reported exactly once", 
   assertForAnyEvents(async (events) => {
     const { phone, confirmedUris, getSourceUri } = await runScenario(events);
 
-    for (const { id } of phone.getItems()) await phone.queue.retry(id);
+    for (const { id } of phone.getItems()) await phone.queue.retryPhoto(id);
     submitReports({ phone, confirmedUris });
     await advanceTime();
 

@@ -41,7 +41,7 @@ test("gives a failed photo new attempts on Retry", async () => {
   const { phone, photoId } = await createPhoneWithFailingUpload(25);
   await advanceTime(48 * HOUR_MS);
 
-  await phone.queue.retry(photoId);
+  await phone.queue.retryPhoto(photoId);
   await advanceTime(30_000);
 
   expect(phone.getStatuses()).toEqual(["ready"]);
@@ -51,7 +51,7 @@ test("keeps the attempt count across a restart", async () => {
   const { phone } = await createPhoneWithFailingUpload(2);
   await advanceTime(30_000);
 
-  await phone.restart();
+  await phone.restartApp();
 
   expect(phone.getItems()).toMatchObject([{ attemptCount: 2 }]);
 });
@@ -101,7 +101,7 @@ test("uploads with the original time after a kill during the upload and 30 hours
   phone.server.faults.push("timeout");
   const photoId = await phone.capturePhoto();
   await phone.setOnline(false);
-  await phone.restart();
+  await phone.restartApp();
   await advanceTime(30 * HOUR_MS);
   expect(phone.getItems()).toMatchObject([{ status: "queued", attemptCount: 0 }]);
 

@@ -11,7 +11,7 @@ test("sends a report", async () => {
   const phone = await createTestPhone();
   const photoId = await phone.capturePhoto();
 
-  expect(await phone.queue.submit(photoId, REPORT)).toEqual({ status: "sent" });
+  expect(await phone.queue.submitReport(photoId, REPORT)).toEqual({ status: "sent" });
   expect(phone.server.reports.get(photoId)).toEqual({ ...REPORT, photoId });
 });
 
@@ -19,7 +19,7 @@ test("deletes the record and the file of a sent report", async () => {
   const phone = await createTestPhone();
   const photoId = await phone.capturePhoto();
 
-  await phone.queue.submit(photoId, REPORT);
+  await phone.queue.submitReport(photoId, REPORT);
 
   expect(phone.getItems()).toEqual([]);
   expect(phone.adapters.photoFiles.exists(`${photoId}.jpg`)).toBe(false);
@@ -30,7 +30,7 @@ test("sends a report without waiting for a pending poll", async () => {
   phone.server.faults.push(null, "timeout");
   const photoId = await phone.capturePhoto();
 
-  expect(await phone.queue.submit(photoId, REPORT)).toEqual({ status: "sent" });
+  expect(await phone.queue.submitReport(photoId, REPORT)).toEqual({ status: "sent" });
 });
 
 test("sends a report while another photo is uploading", async () => {
@@ -39,21 +39,21 @@ test("sends a report while another photo is uploading", async () => {
   phone.server.faults.push("timeout");
   await phone.capturePhoto();
 
-  expect(await phone.queue.submit(photoId, REPORT)).toEqual({ status: "sent" });
+  expect(await phone.queue.submitReport(photoId, REPORT)).toEqual({ status: "sent" });
 });
 
 test("holds a report while the device is offline", async () => {
   const phone = await createTestPhone({ isOnline: false });
   const photoId = await phone.capturePhoto();
 
-  expect(await phone.queue.submit(photoId, REPORT)).toEqual({ status: "waiting" });
+  expect(await phone.queue.submitReport(photoId, REPORT)).toEqual({ status: "waiting" });
   expect(phone.getStatuses()).toEqual(["submitted"]);
 });
 
 test("sends a photo that was reviewed offline, then its report, after a restart", async () => {
   const phone = await createTestPhone({ isOnline: false });
-  await phone.queue.submit(await phone.capturePhoto(), REPORT);
-  await phone.restart();
+  await phone.queue.submitReport(await phone.capturePhoto(), REPORT);
+  await phone.restartApp();
 
   await phone.setOnline(true);
 
@@ -63,7 +63,7 @@ test("sends a photo that was reviewed offline, then its report, after a restart"
 test("repeats the same photo id when both responses are lost", async () => {
   const phone = await createTestPhone({ isOnline: false });
   const photoId = await phone.capturePhoto();
-  await phone.queue.submit(photoId, REPORT);
+  await phone.queue.submitReport(photoId, REPORT);
   phone.server.faults.push("lostResponse", null, "lostResponse");
 
   await phone.setOnline(true);
@@ -76,12 +76,12 @@ test("repeats the same photo id when both responses are lost", async () => {
 
 test("keeps a result across restarts until it is taken", async () => {
   const phone = await createTestPhone();
-  await phone.queue.submit(await phone.capturePhoto(), REPORT);
+  await phone.queue.submitReport(await phone.capturePhoto(), REPORT);
 
-  await phone.restart();
+  await phone.restartApp();
   expect(await phone.queue.takeUnseenResults()).toMatchObject([{ pointsEarned: 10 }]);
 
-  await phone.restart();
+  await phone.restartApp();
   expect(await phone.queue.takeUnseenResults()).toEqual([]);
 });
 
@@ -89,7 +89,7 @@ test("keeps Review's draft across a restart", async () => {
   const phone = await createTestPhone();
   await phone.queue.saveDraft(await phone.capturePhoto(), { priceText: "44.9" });
 
-  await phone.restart();
+  await phone.restartApp();
 
   expect(phone.getItems()).toMatchObject([{ draft: { priceText: "44.9" } }]);
 });
@@ -99,7 +99,7 @@ describe("a rejected report", () => {
     const phone = await createTestPhone();
     const photoId = await phone.capturePhoto();
     phone.server.faults.push(PRICE_ERROR);
-    return { phone, photoId, result: await phone.queue.submit(photoId, REPORT) };
+    return { phone, photoId, result: await phone.queue.submitReport(photoId, REPORT) };
   }
 
   test("has an error that points at the item", async () => {
@@ -128,7 +128,7 @@ describe("a rejected report", () => {
     const { phone, photoId } = await createPhoneWithRejection();
     phone.server.requests.length = 0;
 
-    expect(await phone.queue.submit(photoId, REPORT)).toEqual({ status: "sent" });
+    expect(await phone.queue.submitReport(photoId, REPORT)).toEqual({ status: "sent" });
     expect(phone.server.requests).toMatchObject([{ name: "createReport" }]);
   });
 

@@ -60,14 +60,14 @@ export async function createTestPhone(initialState: Partial<FakeDeviceState> = {
       },
     };
     const queue = getUploadQueue(userId, processAdapters);
-    const stop = queue.start({
+    const stopQueue = queue.startQueue({
       ...server.api,
       uploadPhoto: makeKillable(server.api.uploadPhoto),
       createReport: makeKillable(server.api.createReport),
     });
     await queue.recoverCapture();
     await advanceTime();
-    return { queue, stop };
+    return { queue, stopQueue };
   }
 
   let app = await startProcess("first-user");
@@ -84,8 +84,8 @@ export async function createTestPhone(initialState: Partial<FakeDeviceState> = {
       return this.getItems().map(({ status }) => status);
     },
     async capturePhoto(request = CAPTURE_REQUEST) {
-      const photoId = await app.queue.capture(request);
-      if (photoId === null) throw new Error("capture resolved to null");
+      const photoId = await app.queue.capturePhoto(request);
+      if (photoId === null) throw new Error("capturePhoto resolved to null");
       await advanceTime();
       return photoId;
     },
@@ -97,9 +97,9 @@ export async function createTestPhone(initialState: Partial<FakeDeviceState> = {
     killAfter(effectCount: number) {
       remainingEffectCount = Math.min(remainingEffectCount, effectCount);
     },
-    async restart(userId = "first-user") {
+    async restartApp(userId = "first-user") {
       remainingEffectCount = 0;
-      app.stop();
+      app.stopQueue();
       await advanceTime();
       remainingEffectCount = Infinity;
       app = await startProcess(userId);

@@ -89,7 +89,7 @@ test("uploads from the document directory's new path after an update", async () 
     type: "image/jpeg",
   });
 
-  await phone.restart();
+  await phone.restartApp();
   await phone.setOnline(true);
 
   expect(uploadPhoto.mock.lastCall?.[1].file).toMatchObject({
@@ -101,7 +101,7 @@ test("neither shows nor uploads a photo under another account", async () => {
   const phone = await createTestPhone({ isOnline: false });
   await phone.capturePhoto();
 
-  await phone.restart("second-user");
+  await phone.restartApp("second-user");
   await phone.setOnline(true);
 
   expect(phone.getItems()).toEqual([]);
@@ -110,7 +110,7 @@ test("neither shows nor uploads a photo under another account", async () => {
 
 test("keeps running for the app when the background task stops", async () => {
   const phone = await createTestPhone();
-  const stopBackgroundTask = phone.queue.start(phone.server.api);
+  const stopBackgroundTask = phone.queue.startQueue(phone.server.api);
 
   stopBackgroundTask();
   await phone.capturePhoto();
@@ -123,8 +123,8 @@ describe("discard", () => {
     const phone = await createTestPhone();
     const photoId = await phone.capturePhoto();
 
-    await phone.queue.discard(photoId);
-    await phone.restart();
+    await phone.queue.discardPhoto(photoId);
+    await phone.restartApp();
 
     expect(phone.getItems()).toEqual([]);
     expect(phone.adapters.photoFiles.exists(`${photoId}.jpg`)).toBe(false);
@@ -137,7 +137,7 @@ describe("discard", () => {
     const firstPhotoId = await phone.capturePhoto();
     const secondPhotoId = await phone.capturePhoto();
 
-    await phone.queue.discard(firstPhotoId);
+    await phone.queue.discardPhoto(firstPhotoId);
     await advanceTime();
 
     expect([...phone.server.photos.keys()]).toEqual([secondPhotoId]);
@@ -149,8 +149,8 @@ describe("discard", () => {
     await phone.capturePhoto();
     await phone.capturePhoto();
 
-    await phone.queue.discardAll();
-    await phone.restart();
+    await phone.queue.discardAllPhotos();
+    await phone.restartApp();
 
     expect(phone.getItems()).toEqual([]);
     expect(phone.server.photos.size).toBe(0);

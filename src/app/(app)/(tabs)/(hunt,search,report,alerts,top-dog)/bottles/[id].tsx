@@ -39,7 +39,7 @@ export default function BottleScreen(): ReactNode {
         {(bottle) => (
           <BottleSightingList
             query={sightingsQuery}
-            refresh={() => Promise.all([bottleQuery.refetch(), sightingsQuery.refetch()])}
+            onRefresh={() => Promise.all([bottleQuery.refetch(), sightingsQuery.refetch()])}
             header={
               <>
                 <BottleOverview bottle={bottle} huntActions={huntActions} />

@@ -22,7 +22,7 @@ export default function ProfileScreen(): ReactElement {
   const queuedPhotoCount = useUploadQueue().items.length;
 
   return (
-    <Screen isScrollable header={<DetailHeader title="Profile" />} refresh={refreshMe}>
+    <Screen isScrollable header={<DetailHeader title="Profile" />} onRefresh={refreshMe}>
       <OfflineBanner updatedAtMs={dataUpdatedAt} />
       <ProfileCard />
       <CardList>

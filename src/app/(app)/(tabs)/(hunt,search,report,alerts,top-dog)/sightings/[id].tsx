@@ -52,7 +52,7 @@ export default function SightingScreen(): ReactNode {
       <Screen
         header={<DetailHeader title="Sighting" actions={flagButton} />}
         isScrollable
-        refresh={query.refetch}
+        onRefresh={query.refetch}
       >
         {sighting && <OfflineBanner updatedAtMs={query.dataUpdatedAt} />}
         {sighting && isOnline && query.isError && (

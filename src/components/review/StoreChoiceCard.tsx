@@ -24,7 +24,7 @@ function getStoreHint(query: ReturnType<typeof useNearbyStores>, position: Posit
     : "We don't know a store here yet.";
 }
 
-interface StoreCardProps {
+interface StoreChoiceCardProps {
   /** Where the photo was taken. */
   position: Position;
   choice: StoreChoice | null;
@@ -32,7 +32,12 @@ interface StoreCardProps {
   onChange: (choice: StoreChoice) => void;
 }
 
-export function StoreCard({ position, choice, error, onChange }: StoreCardProps): ReactNode {
+export function StoreChoiceCard({
+  position,
+  choice,
+  error,
+  onChange,
+}: StoreChoiceCardProps): ReactNode {
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const query = useNearbyStores(position);
   const needsAttention = choice ? error !== undefined : !query.isLoading;

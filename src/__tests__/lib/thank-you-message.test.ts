@@ -1,4 +1,4 @@
-import { getThankYouMessage } from "@/lib/upload-queue/thank-you-message";
+import { getThankYouMessage } from "@/lib/thank-you-message";
 
 function createResult(pointsEarned: number, isDailyCapReached = false) {
   return { pointsEarned, isDailyCapReached, storeId: "store", items: [] };

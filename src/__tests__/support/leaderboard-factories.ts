@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { FlaggedSighting, Leaderboard, LeaderboardEntry } from "@/lib/api/generated";
-import { createSighting } from "./factories";
+import type { Leaderboard, LeaderboardEntry } from "@/lib/api/generated";
 
 export function createEntry(rank: number, handle: string, points: number): LeaderboardEntry {
   return { rank, handle, points, userId: randomUUID(), isCurrentUser: false };
@@ -25,16 +24,5 @@ export function createLeaderboard(
       nextRank: { rank: 11, points: 135 },
       ...currentUserEntry,
     },
-  };
-}
-
-export function createFlaggedSighting(overrides: Partial<FlaggedSighting> = {}): FlaggedSighting {
-  return {
-    sighting: createSighting(),
-    photo: { id: randomUUID(), mode: "shelf", width: 1600, height: 900, box: null },
-    reasons: ["fake"],
-    firstFlaggedAt: new Date().toISOString(),
-    isReporterSuspended: false,
-    ...overrides,
   };
 }
