@@ -8,6 +8,8 @@ RUN npm run build && npm prune --omit=dev
 
 FROM node:20-bookworm-slim
 ENV NODE_ENV=production PHOTO_DIRECTORY=/photos
+# Makes glibc return image buffers to the system instead of keeping them in its heap.
+ENV MALLOC_MMAP_THRESHOLD_=131072
 WORKDIR /app
 # The operator commands (migrate, seed, the importers) run from src/.
 COPY --from=build /app .
@@ -15,4 +17,4 @@ RUN install --directory --owner=node /photos
 USER node
 VOLUME /photos
 EXPOSE 3000
-CMD ["node", "dist/index.js"]
+CMD ["node", "--max-semi-space-size=4", "--max-old-space-size=256", "dist/index.js"]

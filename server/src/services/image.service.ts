@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import sharp, { type Sharp } from "sharp";
 import { ApiError } from "../api-error";
 
@@ -9,6 +10,8 @@ const THUMBNAIL_SIZE = { maxSidePixels: 480, quality: 75 };
 
 // No image is processed twice, so the operation cache would only hold memory.
 sharp.cache(false);
+// Each image in progress holds tens of megabytes, so a process encodes one at a time.
+const runExclusively = pLimit(1);
 
 interface Jpeg {
   data: Buffer;
@@ -26,12 +29,13 @@ async function encodeJpeg(
   image: Sharp,
   { maxSidePixels, quality }: typeof FULL_SIZE,
 ): Promise<Jpeg> {
-  const { data, info } = await image
+  const pipeline = image
     .autoOrient()
     .resize(maxSidePixels, maxSidePixels, { fit: "inside", withoutEnlargement: true })
     .flatten({ background: "white" })
-    .jpeg({ quality })
-    .toBuffer({ resolveWithObject: true });
+    // Optimized coding buffers the whole image instead of streaming it.
+    .jpeg({ quality, optimizeCoding: false });
+  const { data, info } = await runExclusively(() => pipeline.toBuffer({ resolveWithObject: true }));
   return { data, width: info.width, height: info.height };
 }
 
