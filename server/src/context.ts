@@ -5,7 +5,7 @@ import type { PushSender } from "./adapters/push-sender";
 import type { Connection } from "./database/connect";
 import { acquireWriteLock } from "./database/locks";
 
-export interface Clock {
+interface Clock {
   now(): Date;
 }
 

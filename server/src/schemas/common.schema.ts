@@ -53,7 +53,6 @@ export const originQuerySchema = z
 export type OriginQuery = z.infer<typeof originQuerySchema>;
 
 export const originPageQuerySchema = originQuerySchema.safeExtend(pageQuerySchema.shape);
-export type OriginPageQuery = z.infer<typeof originPageQuerySchema>;
 
 export interface Page<Item> {
   items: Item[];
