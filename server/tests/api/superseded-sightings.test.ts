@@ -64,3 +64,11 @@ test("restores a sighting as gone when a newer one was marked gone meanwhile", a
 
   expect(await listActiveIds()).toEqual([]);
 });
+
+test("the database rejects a second active sighting of a bottle at a store", async () => {
+  await createNewerSighting();
+
+  const update = server.database.updateTable("sightings").set({ status: "active" }).execute();
+
+  await expect(update).rejects.toMatchObject({ constraint: "sightings_one_active" });
+});
