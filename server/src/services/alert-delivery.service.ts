@@ -23,7 +23,7 @@ export interface AlertBatch {
   sightingIds: string[];
 }
 
-/** Allocated bottles first, then those marked rare, then the least often reported. */
+/** Allocated bottles first, then those marked rare, then those with the fewest prices in 90 days. */
 function listRarestFirst(
   context: Context,
   sightingIds: string[],

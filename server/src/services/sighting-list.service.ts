@@ -9,6 +9,7 @@ import { resolveBottleId } from "./bottle.service";
 import { isGoodPrice } from "./price.service";
 import { isActive } from "./sighting-status.service";
 import { getSightings, isHuntedBy } from "./sighting.service";
+import { getStore } from "./store.service";
 import type { Viewer } from "./viewer";
 
 type SightingIdQuery = SelectQueryBuilder<DB, "sightings", { id: string }>;
@@ -40,13 +41,14 @@ export async function listBottleSightings(
   return fetchSightingPage(context, viewer, query, page);
 }
 
-export function listStoreSightings(
+export async function listStoreSightings(
   context: Context,
   viewer: Viewer,
   storeId: string,
   request: StoreSightingsQuery,
 ): Promise<Page<Sighting>> {
-  const query = selectActiveIds(context).where("storeId", "=", storeId);
+  const store = await getStore(context, storeId, null);
+  const query = selectActiveIds(context).where("storeId", "=", store.id);
   const sortedQuery =
     request.sort === "oldest"
       ? query.orderBy("lastConfirmedAt")

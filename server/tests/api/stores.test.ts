@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { beforeEach, describe, expect, test } from "vitest";
 import {
   createReportItems,
@@ -164,6 +165,12 @@ describe("a store's sightings", () => {
     const { path, oldest, hunted, newest } = await createShelf();
 
     expect(await listIds(user, path)).toEqual([hunted.id, newest.id, oldest.id]);
+  });
+
+  test("are an error for an unknown store", async () => {
+    const response = await user.get(`/stores/${randomUUID()}/sightings`);
+
+    expect(response.body.error.code).toBe("store_not_found");
   });
 
   test("can be sorted oldest first", async () => {
