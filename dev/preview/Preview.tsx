@@ -1,5 +1,6 @@
 import "./frame.css";
 import "./panel.css";
+import "./system-bars.css";
 import "./system-ui.css";
 
 import { useEffect, useState, type ReactElement } from "react";

@@ -4,6 +4,7 @@ import { createPortal } from "react-dom";
 import { Logo } from "@/components/Logo";
 
 import { previewDevice } from "./preview-device";
+import { SystemBars } from "./SystemBars";
 
 const TOAST_DURATION_MS = 3500;
 const NOTIFICATION_DURATION_MS = 6000;
@@ -23,7 +24,7 @@ function useNewestEntry<Entry>(
   return [entries === hiddenEntries ? undefined : entries.at(-1), () => setHiddenEntries(entries)];
 }
 
-/** Draws what a phone's system draws above the app: toasts and notification banners. */
+/** Draws what a phone's system draws above the app: its bars, toasts and notification banners. */
 export function SystemOverlay(): ReactElement {
   const state = useSyncExternalStore(previewDevice.subscribe, previewDevice.getState);
   const [toast] = useNewestEntry(state.toasts, TOAST_DURATION_MS);
@@ -34,6 +35,7 @@ export function SystemOverlay(): ReactElement {
 
   return createPortal(
     <div>
+      <SystemBars isOnline={state.isOnline} />
       {notification && (
         <button
           aria-label={`Notification: ${notification.title}. ${notification.body}`}

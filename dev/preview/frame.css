@@ -24,7 +24,7 @@ body {
   }
 
   html > body {
-    border-radius: 28px;
+    border-radius: 44px;
     box-shadow:
       0 0 0 10px #10161f,
       0 24px 60px 10px #10161f4d;

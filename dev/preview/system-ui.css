@@ -4,7 +4,7 @@
   box-shadow: 0 4px 16px #0000004d;
   color: #fff;
   font: 14px/20px var(--preview-font);
-  inset: auto 24px 112px;
+  inset: auto 24px calc(var(--preview-inset-bottom) + 104px);
   margin: auto;
   padding: 12px 20px;
   pointer-events: none;
@@ -30,7 +30,7 @@
   padding: 13px 14px;
   position: fixed;
   text-align: left;
-  top: 8px;
+  top: var(--preview-inset-top);
   width: calc(100% - 16px);
   z-index: 10001;
 }
@@ -62,7 +62,7 @@
   font: 15px/20px var(--preview-font);
   gap: 12px;
   inset: 0;
-  padding: 24px 16px 12px;
+  padding: calc(var(--preview-inset-top) + 12px) 16px var(--preview-inset-bottom);
   position: fixed;
   text-align: center;
   z-index: 10000;
