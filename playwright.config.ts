@@ -41,7 +41,6 @@ const apiServer = {
   },
   url: `${API_URL}/health`,
   timeout: SERVER_START_TIMEOUT_MS,
-  reuseExistingServer: PREVIEW_URL !== undefined,
 };
 
 const appServer = {

@@ -3,6 +3,7 @@ import { listFlaggedSightings } from "@/lib/api/generated";
 import { createUniqueWord } from "../support/api-driver";
 import { expect, test } from "../support/fixtures";
 import { flagSighting } from "../support/flags";
+import { createLongHandle } from "../support/handles";
 import { getButton } from "../support/report-steps";
 import { scrollUntilRendered } from "../support/scroll";
 import { API_URL } from "../support/settings";
@@ -43,7 +44,7 @@ test("flags", async ({ api, app, page, capture }) => {
 
 test("moderation with long names", async ({ api, app, page, capture }) => {
   const user = await api.createUser({ role: "moderator" });
-  const reporter = await api.createUser({ handle: `${createUniqueWord()}_wanderer_99` });
+  const reporter = await api.createUser({ handle: createLongHandle() });
   const bottle = await api.createBottle({
     name: `${createUniqueWord()} Master's Keep Bottled-in-Bond Single Barrel 17 Year`,
   });

@@ -4,6 +4,7 @@ import { blockUser, hideSighting, suspendUser, withdrawSighting } from "@/lib/ap
 
 import { createUniqueWord } from "../support/api-driver";
 import { test } from "../support/fixtures";
+import { createLongHandle } from "../support/handles";
 import { takePhoto } from "../support/report-steps";
 import { API_URL } from "../support/settings";
 
@@ -11,10 +12,6 @@ const PROFILE_PATH = "/(app)/(tabs)/(hunt)/profile";
 
 function scrollToTop(target: Locator) {
   return target.evaluate((element) => element.scrollIntoView());
-}
-
-function createLongHandle() {
-  return `${createUniqueWord()}_barrelproof`;
 }
 
 test("profile", async ({ api, app, capture, page }) => {

@@ -16,6 +16,7 @@ import { createClient, type Client } from "@/lib/api/generated/client";
 import type { Session } from "@/lib/auth/session-store";
 import type { Coordinates } from "@/lib/coordinates";
 
+import { createUniqueHandle } from "./handles";
 import { API_URL } from "./settings";
 
 export interface TestUser extends User {
@@ -51,7 +52,7 @@ const CONSONANTS = "bdlmrsvwz";
 
 const devApi = createAxios({ baseURL: `${API_URL}/dev` });
 
-/** A pronounceable word such as "Tomaveru", which no search confuses with another test's. */
+/** A pronounceable word such as "Bolaveru", which no search confuses with another test's. */
 export function createUniqueWord(): string {
   const pickLetter = (letters: string): string => letters.charAt(randomInt(letters.length));
   const word = Array.from(
@@ -72,10 +73,10 @@ export class ApiDriver {
 
   /** Signs in, and first creates the account if `email` is new. */
   async createUser({ home = this.origin, ...options }: UserOptions = {}): Promise<TestUser> {
-    const word = createUniqueWord().toLowerCase();
+    const handle = createUniqueHandle();
     return this.createSession({
-      email: `${word}@example.com`,
-      handle: word,
+      email: `${handle}@example.com`,
+      handle,
       homeLat: home?.lat,
       homeLng: home?.lng,
       ...options,

@@ -14,6 +14,11 @@ export interface CaptureOptions {
 
 /** Saves the first frame that equals its predecessor, so that transitions have ended. */
 async function saveStableFrame(page: Page, fileName: string): Promise<void> {
+  // The first animation frame delivers a theme or size change, and the second one follows its render.
+  await page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
   let frame = await page.screenshot();
   for (let frameCount = 1; frameCount < MAX_FRAME_COUNT; frameCount++) {
     const previousFrame = frame;

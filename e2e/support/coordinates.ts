@@ -1,18 +1,20 @@
 import type { Coordinates } from "@/lib/coordinates";
 
+import { getNextIndex } from "./counters";
+
 const METERS_PER_DEGREE_LATITUDE = 111_195;
 
-/** A grid over the United States west of the demo city, with cells over 70 miles apart. */
-const GRID = { minLat: 31, maxLng: -89, rowCount: 9, columnCount: 17, cellDegrees: 2 };
-/** Separates the stores of repeated runs against one server. */
-const MAX_JITTER_DEGREES = 0.3;
+/** A grid over the United States west of the demo city, with cells over 68 miles apart. */
+const GRID = { minLat: 33, maxLng: -88, rowCount: 15, columnCount: 20, columnDegrees: 1.5 };
 
-export function getGridPosition(cellIndex: number): Coordinates {
-  const row = cellIndex % GRID.rowCount;
-  const column = Math.floor(cellIndex / GRID.rowCount) % GRID.columnCount;
+/** A grid cell that no other test of this run has. */
+export function createUniqueOrigin(): Coordinates {
+  const cellIndex = getNextIndex("origins");
+  const column = Math.floor(cellIndex / GRID.rowCount);
+  if (column >= GRID.columnCount) throw new Error(`cellIndex ${cellIndex} is outside GRID`);
   return {
-    lat: GRID.minLat + row * GRID.cellDegrees + Math.random() * MAX_JITTER_DEGREES,
-    lng: GRID.maxLng - column * GRID.cellDegrees + Math.random() * MAX_JITTER_DEGREES,
+    lat: GRID.minLat + (cellIndex % GRID.rowCount),
+    lng: GRID.maxLng - column * GRID.columnDegrees,
   };
 }
 

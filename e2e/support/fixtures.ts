@@ -5,10 +5,7 @@ import type { Coordinates } from "@/lib/coordinates";
 import { ApiDriver } from "./api-driver";
 import { AppDriver } from "./app-driver";
 import { captureScreen, type CaptureOptions } from "./capture-screen";
-import { getGridPosition } from "./coordinates";
-
-/** Playwright starts a new worker after a failure, which resets `testCount`. */
-const CELL_OFFSET_PER_WORKER = 67;
+import { createUniqueOrigin } from "./coordinates";
 
 interface Fixtures {
   /** A position with no other test's users or stores within 50 miles. */
@@ -21,16 +18,14 @@ interface Fixtures {
   capture: (name: string, options?: CaptureOptions) => Promise<void>;
 }
 
-let testCount = 0;
-
 /** Keeps a running preview from reloading the page when a source file changes. */
 async function blockHotReload(context: BrowserContext): Promise<void> {
   await context.routeWebSocket(/\/(hot|message)\b/, () => undefined);
 }
 
 export const test = base.extend<Fixtures>({
-  origin: async ({}, provide, { workerIndex }) => {
-    await provide(getGridPosition(workerIndex * CELL_OFFSET_PER_WORKER + testCount++));
+  origin: async ({}, provide) => {
+    await provide(createUniqueOrigin());
   },
   api: async ({ origin }, provide) => {
     const api = new ApiDriver(origin);

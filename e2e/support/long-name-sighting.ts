@@ -1,6 +1,7 @@
 import { subMinutes } from "date-fns/subMinutes";
 import type { Bottle } from "@/lib/api/generated";
 import { createUniqueWord, type ApiDriver, type TestUser } from "./api-driver";
+import { createLongHandle } from "./handles";
 
 interface LongNameSighting {
   bottle: Bottle;
@@ -22,7 +23,7 @@ export async function createLongNameSighting(api: ApiDriver): Promise<LongNameSi
     name: "Bardstown Road Fine Wine & Spirits Superstore",
     addressLine: "12345 Old Shepherdsville Road, Suite 200",
   });
-  const reporter = await api.createUser({ handle: `${brand.toLowerCase()}_barrel_pick` });
+  const reporter = await api.createUser({ handle: createLongHandle() });
   const sightingId = await api.createSighting(
     { bottleId: bottle.id, priceCents: 129_999, isRare: true, isNewArrival: true },
     { user: reporter, store, takenAt: subMinutes(new Date(), 45) },
