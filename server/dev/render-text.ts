@@ -1,8 +1,9 @@
+import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
-import { openSync, type Font } from "fontkit";
+import { create, type Font } from "fontkit";
 
 function loadFont(specifier: string): Font {
-  const font = openSync(createRequire(import.meta.url).resolve(specifier));
+  const font = create(readFileSync(createRequire(import.meta.url).resolve(specifier)));
   if (!("layout" in font)) throw new Error(`${specifier} is a font collection`);
   return font;
 }

@@ -19,10 +19,9 @@ export async function readBarcodeLines({ data, width, height }: RgbImage): Promi
     .ensureAlpha()
     .raw()
     .toBuffer();
-  const results = await scanPixels(
-    { data: new Uint8ClampedArray(rgba.buffer, rgba.byteOffset, rgba.length), width, height },
-    { formats: ["EAN13", "EAN8", "UPCA", "UPCE"] },
-  );
+  const samples = new Uint8ClampedArray(rgba.buffer, rgba.byteOffset, rgba.length);
+  const imageData = { data: samples, width, height, colorSpace: "srgb" } as const;
+  const results = await scanPixels(imageData, { formats: ["EAN13", "EAN8", "UPCA", "UPCE"] });
   return results.map(({ text, position: { topLeft, bottomRight } }) => {
     const code = text.padStart(13, "0");
     const length = Math.hypot(bottomRight.x - topLeft.x, bottomRight.y - topLeft.y);

@@ -6,8 +6,8 @@ import { readLines, type PhotoContext, type ReadingPass } from "./read-lines";
 
 const CERTAIN_CATALOG_SHARE = 0.92;
 
-const SHELF_OVERVIEW = { maxPixelCount: 250_000, maxFrameCount: 300 };
-const SHELF_DETAIL = { minPixelCount: 1_000_000, maxPixelCount: 3_400_000, maxFrameCount: 4000 };
+const SHELF_OVERVIEW = { maxPixelCount: 400_000, maxFrameCount: 400 };
+const SHELF_DETAIL = { minPixelCount: 1_000_000, maxPixelCount: 3_500_000, maxFrameCount: 4000 };
 /** The detail pass enlarges a shelf until its larger text is this tall. */
 const DETAIL_TEXT_HEIGHT_PIXELS = 42;
 /** With fewer lines, the labels were too small for the overview and it saw only signs. */

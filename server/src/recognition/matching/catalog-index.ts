@@ -44,10 +44,11 @@ function computeRarity(word: string, products: Product[]): number {
   const rarity =
     Math.sqrt(Math.min(1, word.length / DISTINCTIVE_WORD_LENGTH)) *
     (1 - Math.log(brandCount) / Math.log(COMMON_BRAND_COUNT));
-  return Math.max(
-    MIN_RARITY,
-    Math.min(rarity, COMMON_WORDS.has(word) ? MAX_COMMON_WORD_RARITY : 1),
-  );
+  // Any label may print a year or a batch number.
+  const isCommon =
+    COMMON_WORDS.has(word) ||
+    (/^\d{1,4}$/.test(word) && !products.some(({ brandKey }) => brandKey === word));
+  return Math.max(MIN_RARITY, Math.min(rarity, isCommon ? MAX_COMMON_WORD_RARITY : 1));
 }
 
 export function buildCatalogIndex(bottles: CatalogBottle[]): CatalogIndex {

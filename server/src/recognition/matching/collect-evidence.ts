@@ -14,8 +14,7 @@ const FULLY_LEGIBLE_CHARACTER_COUNT = 50;
 
 interface WordEvidence {
   probability: number;
-
-  /** From 0 to 1, for a certain word in the label's largest type. */
+  /** At most 1, for a certain word in the label's largest type. */
   prominence: number;
   /** How strongly the word speaks for a product that prints it. */
   score: number;

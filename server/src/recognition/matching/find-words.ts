@@ -9,7 +9,7 @@ import { correctDigits } from "./parse-attributes";
 import { findSimilarTerms, type TermIndex } from "./term-index";
 
 /** The log odds that a word in a photo is a given term of frequency 1. */
-const TERM_PRIOR = -7;
+const TERM_PRIOR = -6;
 const MIN_TERM_SCORE = -4;
 /** A truncated term vouches for a word only if some of that word is in the line. */
 const MIN_VISIBLE_WORD_SCORE = -1;

@@ -8,7 +8,8 @@ export const FILLER_WORDS = createWordSet(`
 
 /** Words that mark a label as wine or beer. */
 const OTHER_DRINK_WORDS = createWordSet(`
-  cabernet sauvignon merlot chardonnay pinot brut vineyards cellars winery lager brewery seltzer
+  cabernet sauvignon merlot chardonnay pinot riesling moscato zinfandel brut prosecco
+  vineyards cellars winery lager brewery seltzer
 `);
 
 /** Words that state the kind of drink. */

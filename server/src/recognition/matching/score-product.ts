@@ -12,22 +12,24 @@ const UNBUNDLED_SCORE = -2;
 const BRAND_SIZE_WEIGHT = 0.5;
 const MAX_BRAND_WORDS_SCORE = 8;
 const WHOLE_BRAND_SCORE = 4;
+/** For a brand such as "Legacy", which other brands use as a word of their names. */
+const ORDINARY_WORD_BRAND_WEIGHT = 0.5;
 const WHOLE_EXPRESSION_SCORE = 1;
 const PAIR_SCORE = 2;
-const PHRASE_WEIGHT = 0.6;
+const PHRASE_WEIGHT = 0.7;
 const BARCODE_SCORE = 20;
 const MISSING_WORD_SCORE = -1.5;
 /** Labels often leave out a flagship's expression ("Black Label") and boilerplate ("Blended"). */
 const OPTIONAL_WORD_WEIGHT = 0.3;
 const AGREEMENT_SCORE = 1;
-const CONFLICT_SCORE = -2.5;
+const CONFLICT_SCORE = -3.5;
 
 // These are log odds against the best product.
 const UNLISTED_RELEASE_SCORE = -2;
 const UNEXPLAINED_WORD_WEIGHT = 0.75;
 const MAX_UNEXPLAINED_WORD_COUNT = 3;
 const READ_EXPRESSION_SCORE = -1;
-const UNREAD_EXPRESSION_SCORE = 2;
+const UNREAD_EXPRESSION_SCORE = 3;
 
 function getProbability(evidence: LabelEvidence, word: string): number {
   return evidence.words.get(word)?.probability ?? 0;
@@ -65,7 +67,11 @@ function scorePrior(index: CatalogIndex, product: Product): number {
   );
 }
 
-function scoreBrand(evidence: LabelEvidence, { brandWords, brandKey }: Product): number {
+function scoreBrand(
+  index: CatalogIndex,
+  evidence: LabelEvidence,
+  { brandWords, brandKey }: Product,
+): number {
   const prominences = brandWords.map((word) => evidence.words.get(word)?.prominence ?? 0);
   // The words of a brand appear together, so two of them prove little more than one.
   const wordsScore = Math.min(
@@ -74,7 +80,8 @@ function scoreBrand(evidence: LabelEvidence, { brandWords, brandKey }: Product):
   );
   // A brand such as "99" appears whole by chance.
   if (brandKey.length <= 2) return wordsScore;
-  return wordsScore + WHOLE_BRAND_SCORE * (mean(prominences) ?? 0) ** 3;
+  const weight = index.variantWords.has(brandKey) ? ORDINARY_WORD_BRAND_WEIGHT : 1;
+  return wordsScore + weight * WHOLE_BRAND_SCORE * (mean(prominences) ?? 0) ** 3;
 }
 
 function scoreExpression(evidence: LabelEvidence, product: Product): number {
@@ -139,7 +146,7 @@ export function scoreProduct(
 ): number {
   return (
     scorePrior(index, product) +
-    scoreBrand(evidence, product) +
+    scoreBrand(index, evidence, product) +
     scoreExpression(evidence, product) +
     scorePhrases(evidence, product) +
     scoreBarcode(evidence, product) +

@@ -4,7 +4,7 @@ import { BOILERPLATE_WORDS, CATEGORY_WORDS } from "./label-vocabulary";
 import type { Product } from "./product";
 
 /** However large the catalog, a line is aligned with only this many terms. */
-const MAX_SIMILAR_TERM_COUNT = 80;
+const MAX_SIMILAR_TERM_COUNT = 50;
 // How often a term is printed, in units of one ordinary bundled product that prints it.
 const BOILERPLATE_FREQUENCY = 50;
 const FLAGSHIP_FREQUENCY = 3;

@@ -7,12 +7,11 @@ const CROP_HEIGHT_PIXELS = 48;
 export const FRAME_WIDTH_PIXELS = 8;
 const MIN_FRAME_COUNT = 4;
 const MAX_FRAME_COUNT = 160;
-/** Text that wraps around a bottle is foreshortened, and reads better when widened. */
-const HORIZONTAL_STRETCH = 1.05;
+
 const MAX_SAMPLES_PER_SIDE = 3;
 
 export function getFrameCount({ length, height }: TextRegion): number {
-  const width = (HORIZONTAL_STRETCH * CROP_HEIGHT_PIXELS * length) / height;
+  const width = (CROP_HEIGHT_PIXELS * length) / height;
   const frameCount = Math.round(width / FRAME_WIDTH_PIXELS);
   return Math.min(MAX_FRAME_COUNT, Math.max(MIN_FRAME_COUNT, frameCount));
 }

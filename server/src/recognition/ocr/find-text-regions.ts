@@ -2,7 +2,7 @@ import { mean, sum } from "d3-array";
 import { toRegionCoordinates, type Point, type TextRegion } from "../geometry";
 
 const MIN_PIXEL_PROBABILITY = 0.3;
-const MIN_REGION_PROBABILITY = 0.5;
+const MIN_REGION_PROBABILITY = 0.4;
 const MIN_PIXEL_COUNT = 12;
 /** The principal axis of a rounder component, such as one digit, is not its reading direction. */
 const MIN_ELONGATION = 1.6;

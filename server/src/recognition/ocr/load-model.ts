@@ -13,8 +13,13 @@ export type Model = (input: ModelInput) => Promise<Float32Array>;
 
 export async function loadModel(modelPath: string): Promise<Model> {
   const modelBytes = simplifyModel(await readFile(modelPath));
-  // More threads cost more CPU per photo; throughput comes from more worker processes.
-  const session = await InferenceSession.create(modelBytes, { intraOpNumThreads: 1 });
+
+  const session = await InferenceSession.create(modelBytes, {
+    // More threads cost more CPU per photo; throughput comes from more worker processes.
+    intraOpNumThreads: 1,
+    // A memory pattern is planned per input shape, and nearly every input has a new shape.
+    enableMemPattern: false,
+  });
   return async ({ planes, width, height }) => {
     const outputs = await session.run({ x: new Tensor(planes, [1, 3, height, width]) });
     const data = Object.values(outputs)[0]?.data;

@@ -1,6 +1,9 @@
 import sharp, { type Sharp } from "sharp";
 import type { Box } from "../geometry";
 
+// Cached operations would keep the pixels of earlier photos in memory.
+sharp.cache(false);
+
 /** Interleaved 8-bit red, green and blue samples. */
 export interface RgbImage {
   data: Uint8Array;
