@@ -36,7 +36,7 @@ function hasMoved(from: Coordinates, to: Coordinates): boolean {
  */
 export function useOrigin(): Coordinates {
   const { homeLat, homeLng } = useMe();
-  const { data: deviceOrigin } = useQuery(deviceOriginQuery);
+  const { data: deviceOrigin = null } = useQuery(deviceOriginQuery);
 
   return useMemo(() => {
     if (homeLat === null || homeLng === null) {

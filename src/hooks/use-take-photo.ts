@@ -14,10 +14,10 @@ type PhotoRequest = Omit<CaptureRequest, "position">;
  * id, or to null if the user cancels, a permission is refused or there is no position.
  */
 export function useTakePhoto(): UseMutationResult<string | null, Error, PhotoRequest> {
-  const { crashReporter, toast } = useAdapters();
+  const { crashReporter, location, toast } = useAdapters();
   const { capturePhoto } = useUploadQueue();
   const permissions = [useLocationPermission(), useCameraPermission()];
-  const { position: knownPosition, refreshPosition } = usePosition();
+  const { position: knownPosition } = usePosition();
 
   return useMutation({
     mutationFn: async (request) => {
@@ -26,7 +26,7 @@ export function useTakePhoto(): UseMutationResult<string | null, Error, PhotoReq
           permission.status === "granted" ? "granted" : await permission.requestPermission();
         if (status !== "granted") return null;
       }
-      const position = knownPosition ?? (await refreshPosition());
+      const position = knownPosition ?? (await location.getPosition());
       if (position) return capturePhoto({ ...request, position });
       toast.show("We need your location before you take the photo.");
       return null;

@@ -35,3 +35,16 @@ test("loads later pages to find the bagged items", async () => {
 
   expect(await screen.findByText("Sazerac Rye")).toBeOnTheScreen();
 });
+
+test("stops requesting a page that failed", async () => {
+  fakeApi.respond("GET /hunt-items", () => {
+    fakeApi.disconnect("GET /hunt-items");
+    return { ...createHuntItemPage(createHuntItems(2)), nextCursor: "2" };
+  });
+  await renderApp({ device: { locationPermission: "blocked" } });
+
+  for (let secondCount = 0; secondCount < 8; secondCount++) await advanceTime(1000);
+
+  // The first page, the second page and its one automatic retry.
+  expect(fakeApi.getRequests("GET /hunt-items")).toHaveLength(3);
+});

@@ -48,3 +48,10 @@ test("sends the last location rounded to two decimals", async () => {
     { body: { lat: 36.16, lng: -86.78 } },
   ]);
 });
+
+test("does not refetch at start when the origin stays at home", async () => {
+  await renderApp({ device: { locationPermission: "denied" } });
+  await getRequestedLatitude();
+
+  expect(fakeApi.getRequests("GET /hunt-items")).toHaveLength(1);
+});

@@ -85,6 +85,20 @@ describe("permissions", () => {
     expect(screen.getByText("Review 1 bottle")).toBeOnTheScreen();
   });
 
+  test("the photo waits for the first fix after the location prompt", async () => {
+    const { adapters } = await renderReportTab({ device: { locationPermission: "undetermined" } });
+    let fixDelayMs = 0;
+    jest.spyOn(adapters.location, "getPosition").mockImplementation(() => {
+      fixDelayMs += 1000;
+      return new Promise((resolve) => setTimeout(resolve, fixDelayMs, DEFAULT_POSITION));
+    });
+
+    await takePhoto();
+    await advanceTime(10_000);
+
+    expect(await screen.findByText("Review 1 bottle")).toBeOnTheScreen();
+  });
+
   test("a refused camera prompt leads to the explanation", async () => {
     await renderReportTab({
       device: { cameraPermission: "undetermined", permissionAnswer: "denied" },

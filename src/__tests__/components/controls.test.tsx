@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import type { PropsWithChildren } from "react";
-import { Modal } from "react-native";
+import { Keyboard, Modal } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { Button } from "@/components/Button";
 import { ChipRow } from "@/components/ChipRow";
@@ -19,6 +19,15 @@ const PERIOD_CHOICE = {
   ],
   value: "month",
   onChange: jest.fn(),
+};
+
+const DISCARD_DIALOG = {
+  isVisible: true,
+  title: "Discard?",
+  message: "It is not saved.",
+  confirmLabel: "Discard",
+  onConfirm: jest.fn(),
+  onDismiss: jest.fn(),
 };
 
 function Providers({ children }: PropsWithChildren) {
@@ -71,17 +80,30 @@ test("TextField announces its error in place of its hint", () => {
 test("a dialog inside a full-screen modal presents no second native modal", () => {
   renderThemed(
     <FullScreenModal isVisible accessibilityLabel="Form" onRequestClose={jest.fn()}>
-      <ConfirmDialog
-        isVisible
-        title="Discard?"
-        message="It is not saved."
-        confirmLabel="Discard"
-        onConfirm={jest.fn()}
-        onDismiss={jest.fn()}
-      />
+      <ConfirmDialog {...DISCARD_DIALOG} />
     </FullScreenModal>,
   );
 
   expect(screen.getByText("Discard?")).toBeOnTheScreen();
   expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+});
+
+test("a dialog closes the keyboard", () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, "dismiss");
+
+  renderThemed(<ConfirmDialog {...DISCARD_DIALOG} />);
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [false, 1],
+  [true, 0],
+])("with isPending %s, Back dismisses a dialog %i times", (isPending, expectedCount) => {
+  const onDismiss = jest.fn();
+  renderThemed(<ConfirmDialog {...DISCARD_DIALOG} isPending={isPending} onDismiss={onDismiss} />);
+
+  fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
+
+  expect(onDismiss).toHaveBeenCalledTimes(expectedCount);
 });

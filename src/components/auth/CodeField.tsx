@@ -50,7 +50,6 @@ export function CodeField({ value, onChange, error }: CodeFieldProps): ReactElem
           keyboardType="number-pad"
           keyboardAppearance={dark ? "dark" : "light"}
           autoComplete="one-time-code"
-          caretHidden
           autoFocus
           style={styles.input}
         />
@@ -69,6 +68,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: radius.field,
   },
+  // The opacity also hides the caret, since `caretHidden` disables the Paste menu on Android.
   // iOS sends no touches to a view whose opacity is 0.01 or less.
   input: { position: "absolute", inset: 0, opacity: 0.02, color: "transparent" },
 });

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 
-import { Notice } from "@/components/Notice";
+import { ErrorNotice } from "@/components/ErrorNotice";
 import { TextField } from "@/components/TextField";
 import { useZipCodeLookup } from "@/hooks/use-zip-codes";
 import { isTransientError } from "@/lib/api/api-error";
@@ -45,11 +45,9 @@ export function ZipCodeField({ onChange }: ZipCodeFieldProps): ReactElement {
         autoComplete="postal-code"
         returnKeyType="done"
       />
-      {lookup.error && canRetry && (
-        <Notice
-          tone="error"
-          icon="alert-circle-outline"
-          message={lookup.error.message}
+      {canRetry && (
+        <ErrorNotice
+          message={lookup.error?.message}
           action={{ label: "Retry", onPress: () => changeZipCode(zipCode) }}
         />
       )}

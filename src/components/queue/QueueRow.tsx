@@ -64,7 +64,7 @@ export function QueueRow({ item, layout, onDiscard }: QueueRowProps): ReactNode 
   const isEditable = !item.report && !item.failure;
   const hasProgressLine = (status.detail ?? status.progress ?? status.retryAtMs) !== undefined;
 
-  const openReview = (): void => router.push(`/review/${item.id}`);
+  const openReview = (): void => router.navigate(`/review/${item.id}`);
   const actionButton = status.action && (
     <Button
       isCompact

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import Animated, { FadeIn, LinearTransition } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BottlePicker } from "@/components/bottle/BottlePicker";
 import { Button } from "@/components/Button";
 import { DetailHeader } from "@/components/DetailHeader";
@@ -33,6 +34,7 @@ import { useCardScroll } from "./use-card-scroll";
 const STORE_CARD_ID = "store";
 
 export function ReviewForm({ photo }: { photo: QueueItem }): ReactNode {
+  const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const { items, storeChoice, ...draft } = useReviewDraft(photo);
   const submission = useSubmitReport(photo.id);
@@ -130,7 +132,7 @@ export function ReviewForm({ photo }: { photo: QueueItem }): ReactNode {
       <UndoSnackbar
         action={draft.undoableRemoval}
         onDismiss={draft.clearRemoval}
-        bottomOffset={spacing.md}
+        bottomOffset={spacing.md + (footer ? 0 : insets.bottom)}
       />
       <BottlePicker
         isVisible={isPickerVisible}

@@ -7,6 +7,7 @@ import { FullScreenModal } from "@/components/FullScreenModal";
 import { GroupLabel } from "@/components/GroupLabel";
 import { IconCircle } from "@/components/IconCircle";
 import { Notice } from "@/components/Notice";
+import { RetryNotice } from "@/components/RetryNotice";
 import { Screen } from "@/components/Screen";
 import { SearchField } from "@/components/SearchField";
 import { SkeletonList } from "@/components/SkeletonList";
@@ -85,10 +86,9 @@ function StoreSearch({ position, initialText, onSelect, onDismiss }: StoreSearch
         <Notice icon="cloud-off-outline" title="Offline" message="We can't look up stores now" />
       )}
       {query.isError && !query.isPaused && (
-        <Notice
-          icon="alert-circle-outline"
+        <RetryNotice
           message="We couldn't look up the stores here."
-          action={{ label: "Retry", onPress: () => void query.refetch() }}
+          onRetry={() => void query.refetch()}
         />
       )}
       {renderGroup("Where you took the photo", "info", closeStores)}

@@ -37,6 +37,8 @@ export function SightingPhoto({ sighting: { photo, bottle } }: SightingPhotoProp
       <PhotoImage
         photoId={photo.id}
         size="full"
+        // A photo that is decoded at its layout size blurs when the viewer zooms in.
+        allowDownscaling={!isViewerVisible}
         accessibilityLabel={`Photo of ${bottle.name}`}
         onLoad={() => setLoadStatus("loaded")}
         onError={() => setLoadStatus("failed")}

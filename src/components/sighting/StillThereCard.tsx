@@ -2,8 +2,8 @@ import { differenceInHours } from "date-fns/differenceInHours";
 import type { ComponentProps, ReactNode } from "react";
 import Animated, { ZoomIn } from "react-native-reanimated";
 import { Button } from "@/components/Button";
+import { ErrorNotice } from "@/components/ErrorNotice";
 import { IconCircle } from "@/components/IconCircle";
-import { Notice } from "@/components/Notice";
 import { useAdapters } from "@/contexts/adapters-context";
 import { useConfirmSighting } from "@/hooks/use-confirmations";
 import { useNow } from "@/hooks/use-now";
@@ -59,16 +59,7 @@ export function StillThereCard({ sighting }: { sighting: Sighting }): ReactNode 
     <ActionCard
       title="Still there?"
       message="Tell other hunters from the shelf and earn 3 points."
-      notices={
-        error && (
-          <Notice
-            tone="error"
-            icon="alert-circle-outline"
-            message={error.message}
-            action={settingsAction}
-          />
-        )
-      }
+      notices={<ErrorNotice message={error?.message} action={settingsAction} />}
     >
       <Button label="Confirm" variant="positive" icon="check" {...getButtonProps("still_there")} />
       <Button label="Mark gone" variant="outlined" {...getButtonProps("gone")} />

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
@@ -9,6 +8,7 @@ import { SectionHeader } from "@/components/SectionHeader";
 import { SkeletonList } from "@/components/SkeletonList";
 import { Text } from "@/components/Text";
 import { useStoreChecklist } from "@/hooks/use-store-checklist";
+import { useTabNavigation } from "@/hooks/use-tab-navigation";
 import type { Store } from "@/lib/api/generated";
 import { spacing } from "@/theme/tokens";
 import { ChecklistRow } from "./ChecklistRow";
@@ -21,6 +21,7 @@ interface StoreChecklistProps {
 }
 
 export function StoreChecklist({ store, refreshStore }: StoreChecklistProps): ReactNode {
+  const { openReport } = useTabNavigation();
   const { query, sightings, answersBySightingId, submitAnswer, reloadSightings } =
     useStoreChecklist(store.id);
   const remainingCount = sightings.filter(
@@ -53,7 +54,7 @@ export function StoreChecklist({ store, refreshStore }: StoreChecklistProps): Re
             <Button
               label="Report a find"
               icon="camera"
-              onPress={() => router.navigate("/report")}
+              onPress={openReport}
               style={styles.reportButton}
             />
             <DirectionsButton store={store} size={50} />

@@ -16,21 +16,17 @@ type ClientErrorCode = keyof typeof CLIENT_ERROR_MESSAGES;
 /** A failed request. `message` is the text that the screen shows. */
 export class ApiError extends Error {
   override readonly name = "ApiError";
-  /** `network`: no response arrived, so the server may or may not have handled the request. */
-  readonly kind: "network" | "rejected";
   readonly code: ErrorBody["code"] | ClientErrorCode;
+  /** Null if no response arrived, so the server may or may not have handled the request. */
   readonly status: number | null;
-  readonly detail: ErrorBody["detail"];
   /** Null unless the API itself answered. */
   readonly body: ErrorBody | null;
 
   constructor(reason: ErrorBody | ClientErrorCode, status: number | null = null) {
     super(typeof reason === "string" ? CLIENT_ERROR_MESSAGES[reason] : reason.message);
-    this.kind = status === null ? "network" : "rejected";
     this.code = typeof reason === "string" ? reason : reason.code;
     this.status = status;
     this.body = typeof reason === "string" ? null : reason;
-    this.detail = this.body?.detail;
   }
 }
 

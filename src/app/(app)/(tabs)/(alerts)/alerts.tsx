@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AlertCard } from "@/components/alert/AlertCard";
@@ -14,12 +13,14 @@ import { useAlerts, useMarkAlertsRead, useUnreadAlertCount } from "@/hooks/use-a
 import { useMe } from "@/hooks/use-me";
 import { useNow } from "@/hooks/use-now";
 import { useNotificationPermission } from "@/hooks/use-permissions";
+import { useTabNavigation } from "@/hooks/use-tab-navigation";
 import { insertDayLabels, type AlertListRow } from "@/lib/alert-list";
 import { formatRadius } from "@/lib/format";
 import { getPageItems } from "@/lib/paging";
 import { MIN_TOUCH_TARGET, spacing } from "@/theme/tokens";
 
 export default function AlertsScreen(): ReactNode {
+  const { startSearch } = useTabNavigation();
   const { toast } = useAdapters();
   const { alertsOn, radiusMi, units } = useMe();
   const { status: permissionStatus = "granted" } = useNotificationPermission();
@@ -71,11 +72,7 @@ export default function AlertsScreen(): ReactNode {
           <EmptyState
             title="No alerts yet"
             message={`When a bottle you're hunting is spotted within ${radius}, it shows up here.`}
-            action={{
-              label: "Add a bottle",
-              icon: "plus",
-              onPress: () => router.navigate("/search?focus=true"),
-            }}
+            action={{ label: "Add a bottle", icon: "plus", onPress: startSearch }}
           />
         }
       />

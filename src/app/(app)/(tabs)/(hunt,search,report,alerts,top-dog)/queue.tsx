@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/Card";
@@ -10,15 +9,11 @@ import { Screen } from "@/components/Screen";
 import { SkeletonList } from "@/components/SkeletonList";
 import { Text } from "@/components/Text";
 import { useUploadQueue } from "@/contexts/upload-queue-context";
+import { useTabNavigation } from "@/hooks/use-tab-navigation";
 import { spacing } from "@/theme/tokens";
 
-/** The queue can be open in any tab, and `dismissTo` does not switch tabs. */
-function openReportTab(): void {
-  router.dismissAll();
-  router.navigate("/report");
-}
-
 function QueueList(): ReactNode {
+  const { openReport } = useTabNavigation();
   const { isLoaded, items } = useUploadQueue();
   const [discardedPhotoId, setDiscardedPhotoId] = useState<string | null>(null);
 
@@ -31,7 +26,7 @@ function QueueList(): ReactNode {
         action={{
           label: "Report a find",
           icon: "camera",
-          onPress: openReportTab,
+          onPress: openReport,
         }}
       />
     );

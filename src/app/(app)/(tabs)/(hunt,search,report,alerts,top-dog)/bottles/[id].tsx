@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { BottleOverview } from "@/components/bottle-detail/BottleOverview";
 import { BottleSightingList } from "@/components/bottle-detail/BottleSightingList";
@@ -14,22 +14,20 @@ import { UndoSnackbar } from "@/components/UndoSnackbar";
 import { useBottle } from "@/hooks/use-bottles";
 import { useHuntActions } from "@/hooks/use-hunt-actions";
 import { useBottleSightings } from "@/hooks/use-sightings";
+import { useTabNavigation } from "@/hooks/use-tab-navigation";
 
 export default function BottleScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const { openReport } = useTabNavigation();
   const bottleQuery = useBottle(id);
   const sightingsQuery = useBottleSightings(id);
   const huntActions = useHuntActions();
-
-  function openReport(): void {
-    router.navigate({ pathname: "/report", params: { bottleId: id } });
-  }
 
   const reportButton = (
     <IconButton
       icon="camera-plus-outline"
       accessibilityLabel="Report this bottle"
-      onPress={openReport}
+      onPress={() => openReport(id)}
     />
   );
 
@@ -55,7 +53,7 @@ export default function BottleScreen(): ReactNode {
                   label="Report a find"
                   variant="text"
                   icon="camera-outline"
-                  onPress={openReport}
+                  onPress={() => openReport(id)}
                 />
               </EmptyState>
             }

@@ -1,43 +1,42 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { DetailHeader } from "@/components/DetailHeader";
 import { EmptyState } from "@/components/EmptyState";
 import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
-import { OfflineBanner } from "@/components/OfflineBanner";
 import { QueryView } from "@/components/QueryView";
-import { RetryNotice } from "@/components/RetryNotice";
 import { Screen } from "@/components/Screen";
 import { FlagSheet } from "@/components/sighting/FlagSheet";
 import { SightingContent } from "@/components/sighting/SightingContent";
 import { SightingSkeleton } from "@/components/sighting/SightingSkeleton";
+import { StaleDataNotice } from "@/components/StaleDataNotice";
 import { useMarkAlertReadOnFocus } from "@/hooks/use-alerts";
-import { useIsOnline } from "@/hooks/use-is-online";
 import { useSighting } from "@/hooks/use-sightings";
+import { useTabNavigation } from "@/hooks/use-tab-navigation";
 import type { SightingDetail } from "@/lib/api/generated";
-
-function renderSighting(sighting: SightingDetail | null): ReactNode {
-  if (sighting) return <SightingContent key={sighting.id} sighting={sighting} />;
-  return (
-    <EmptyState
-      icon="eye-off-outline"
-      tone="stale"
-      title="No longer available"
-      message="This sighting was withdrawn or hidden."
-      action={{ label: "See what's nearby", onPress: () => router.navigate("/search") }}
-    />
-  );
-}
 
 export default function SightingScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const isOnline = useIsOnline();
+  const { openSearch } = useTabNavigation();
   const query = useSighting(id);
   const sighting = query.data;
   const successorId = sighting?.id === id ? undefined : sighting?.id;
   const [isFlagSheetVisible, setIsFlagSheetVisible] = useState(false);
   useMarkAlertReadOnFocus(id);
   useMarkAlertReadOnFocus(successorId);
+
+  function renderSighting(sighting: SightingDetail | null): ReactNode {
+    if (sighting) return <SightingContent key={sighting.id} sighting={sighting} />;
+    return (
+      <EmptyState
+        icon="eye-off-outline"
+        tone="stale"
+        title="No longer available"
+        message="This sighting was withdrawn or hidden."
+        action={{ label: "See what's nearby", onPress: openSearch }}
+      />
+    );
+  }
 
   const flagButton = sighting && !sighting.isOwn && sighting.status !== "hidden" && (
     <IconButton
@@ -54,12 +53,8 @@ export default function SightingScreen(): ReactNode {
         isScrollable
         onRefresh={query.refetch}
       >
-        {sighting && <OfflineBanner updatedAtMs={query.dataUpdatedAt} />}
-        {sighting && isOnline && query.isError && (
-          <RetryNotice
-            message="Couldn't refresh this sighting."
-            onRetry={() => void query.refetch()}
-          />
+        {sighting && (
+          <StaleDataNotice query={query} errorMessage="Couldn't refresh this sighting." />
         )}
         {successorId !== undefined && (
           <Notice tone="info" icon="update" message="Spotted again. This is the newest report." />
