@@ -1,12 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
+import type { UndoableAction } from "@/lib/undoable-action";
 import { radius, spacing } from "@/theme/tokens";
-
-interface UndoableAction {
-  message: string;
-  onUndo: () => void;
-}
 
 interface UndoSnackbarProps {
   action: UndoableAction | null;

@@ -3,6 +3,7 @@ import { useAdapters } from "@/contexts/adapters-context";
 import { getErrorMessage } from "@/lib/api/api-error";
 import type { HuntItem } from "@/lib/api/generated";
 import { playSuccessHaptic } from "@/lib/haptics";
+import type { UndoableAction } from "@/lib/undoable-action";
 import { useAddHuntItem, useDeleteHuntItem, useUpdateHuntItem } from "./use-hunt-items";
 
 type ActionTarget = Pick<HuntItem, "id" | "bottleId" | "bottle" | "status" | "maxPriceCents">;
@@ -11,7 +12,7 @@ export interface HuntActions {
   /** Both resolve when the write has succeeded, or has failed and been reverted. */
   toggleBagged: (item: ActionTarget) => Promise<void>;
   deleteItem: (item: ActionTarget) => Promise<void>;
-  lastAction: { message: string; onUndo: () => void } | null;
+  lastAction: UndoableAction | null;
   dismissLastAction: () => void;
   /** The bottle whose row was last moved or restored. */
   changedBottleId: string | null;
@@ -23,7 +24,7 @@ export function useHuntActions(): HuntActions {
   const addition = useAddHuntItem();
   const update = useUpdateHuntItem();
   const deletion = useDeleteHuntItem();
-  const [lastAction, setLastAction] = useState<HuntActions["lastAction"]>(null);
+  const [lastAction, setLastAction] = useState<UndoableAction | null>(null);
   const [changedBottleId, setChangedBottleId] = useState<string | null>(null);
 
   function showFailure(error: unknown): void {

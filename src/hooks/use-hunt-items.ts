@@ -25,6 +25,8 @@ import { PAGING_OPTIONS } from "@/lib/paging";
 import { BOTTLES_QUERY_KEY } from "./use-bottles";
 import { useOrigin } from "./use-origin";
 import { useNotificationPrompt } from "./use-permissions";
+import { SIGHTINGS_QUERY_KEY } from "./use-sightings";
+import { STORES_QUERY_KEY } from "./use-stores";
 
 /** The key omits the origin, so that the list stays available when the user moves on a weak signal. */
 export const HUNT_ITEMS_QUERY_KEY = ["hunt-items"] as const;
@@ -34,7 +36,12 @@ const BOTTLE_DETAIL_QUERIES = { queryKey: [...BOTTLES_QUERY_KEY, "detail"] };
 const PAGE_SIZE = 100;
 
 /** Bottles, sightings and stores all say whether the user hunts a bottle. */
-const AFFECTED_QUERY_KEYS = [HUNT_ITEMS_QUERY_KEY, BOTTLES_QUERY_KEY, ["sightings"], ["stores"]];
+const AFFECTED_QUERY_KEYS = [
+  HUNT_ITEMS_QUERY_KEY,
+  BOTTLES_QUERY_KEY,
+  SIGHTINGS_QUERY_KEY,
+  STORES_QUERY_KEY,
+];
 
 /** The scope sends writes in order, so that an undo cannot overtake the change that it reverts. */
 const MUTATION_OPTIONS = { mutationKey: HUNT_ITEMS_QUERY_KEY, scope: { id: "hunt-items" } };

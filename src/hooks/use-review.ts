@@ -10,6 +10,7 @@ import { mergeDetections } from "@/lib/review/detections";
 import { parseDraft, type Draft, type ReviewItem, type StoreChoice } from "@/lib/review/draft";
 import { addBottle, replaceItem, restoreItem, type Removal } from "@/lib/review/items";
 import { findCurrentStore } from "@/lib/review/store-choice";
+import type { UndoableAction } from "@/lib/undoable-action";
 import type { QueueItem } from "@/lib/upload-queue/queue-item";
 import type { Report } from "@/lib/upload-queue/queued-photo";
 import type { SubmitResult } from "@/lib/upload-queue/upload-queue";
@@ -35,7 +36,7 @@ interface ReviewDraft {
   addBottle: (bottle: Bottle) => void;
   updateItem: (item: ReviewItem) => void;
   removeItem: (item: ReviewItem) => void;
-  undoableRemoval: { message: string; onUndo: () => void } | null;
+  undoableRemoval: UndoableAction | null;
   clearRemoval: () => void;
   setStoreChoice: (storeChoice: StoreChoice) => void;
 }

@@ -12,7 +12,7 @@ import type { Coordinates } from "@/lib/coordinates";
 import { PAGING_OPTIONS } from "@/lib/paging";
 import { useOrigin } from "./use-origin";
 
-const STORES_QUERY_KEY = ["stores"] as const;
+export const STORES_QUERY_KEY = ["stores"] as const;
 
 export function useStore(id: string): UseQueryResult<Store> {
   const client = useApiClient();

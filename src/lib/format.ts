@@ -22,6 +22,11 @@ const priceFormat = new Intl.NumberFormat("en-US", { style: "currency", currency
 const integerFormat = new Intl.NumberFormat("en-US", { maximumFractionDigits: 0 });
 const shortDateFormat = new Intl.DateTimeFormat("en-US", { month: "short", day: "numeric" });
 
+/** 1022 -> "1,022" */
+export function formatInteger(value: number): string {
+  return integerFormat.format(value);
+}
+
 /** 4500 -> "$45.00" */
 export function formatPrice(priceCents: number): string {
   return priceFormat.format(priceCents / CENTS_PER_DOLLAR);
@@ -29,7 +34,7 @@ export function formatPrice(priceCents: number): string {
 
 /** 4499 -> "$45" */
 export function formatRoundedPrice(priceCents: number): string {
-  return `$${integerFormat.format(Math.round(priceCents / CENTS_PER_DOLLAR))}`;
+  return `$${formatInteger(Math.round(priceCents / CENTS_PER_DOLLAR))}`;
 }
 
 /** 4500 -> "$45", 4499 -> "$44.99" */
@@ -47,7 +52,7 @@ export function formatDistance(distanceMeters: number, units: Units): string {
     return `${stepCount * 10} ${scale.nearUnit}`;
   }
   const distance = Math.round((distanceMeters / scale.meters) * 10) / 10;
-  return `${distance < 10 ? distance.toFixed(1) : integerFormat.format(distance)} ${units}`;
+  return `${distance < 10 ? distance.toFixed(1) : formatInteger(distance)} ${units}`;
 }
 
 /** 10 -> "10 mi" or "16 km" */
@@ -74,7 +79,7 @@ export function formatRelativeTime(time: string | number, now: Date | number): s
 
 /** "1 bottle", "4 bottles" */
 export function formatCount(count: number, singularNoun: string): string {
-  return `${integerFormat.format(count)} ${singularNoun}${count === 1 ? "" : "s"}`;
+  return `${formatInteger(count)} ${singularNoun}${count === 1 ? "" : "s"}`;
 }
 
 /** Joins the parts that are present: "Oak Street Spirits · 1.2 mi". */

@@ -1,6 +1,6 @@
 import { differenceInHours } from "date-fns/differenceInHours";
 import type { GetLeaderboardData, Leaderboard, LeaderboardEntry } from "./api/generated";
-import { formatCount } from "./format";
+import { formatCount, formatInteger } from "./format";
 
 type LeaderboardParameters = Required<NonNullable<GetLeaderboardData["query"]>>;
 export type LeaderboardPeriod = LeaderboardParameters["period"];
@@ -16,7 +16,7 @@ const ORDINAL_SUFFIXES = ["th", "st", "nd", "rd"];
 export function formatOrdinal(rank: number): string {
   const isTeen = Math.floor(rank / 10) % 10 === 1;
   const suffix = isTeen ? "th" : (ORDINAL_SUFFIXES[rank % 10] ?? "th");
-  return `${rank.toLocaleString("en-US")}${suffix}`;
+  return `${formatInteger(rank)}${suffix}`;
 }
 
 /** "This week ends in 2 days". `periodEndsAt` is in the past for an old cached leaderboard. */

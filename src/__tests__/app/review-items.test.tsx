@@ -197,15 +197,23 @@ test.each([
 test.each([
   ["analyzed", "No bottles recognized"],
   ["failed", "We couldn't read this photo"],
-] as const)("offers a manual pick for an empty %s photo", async (state, expectedTitle) => {
+] as const)("explains an empty %s photo", async (state, expectedTitle) => {
   await renderReview({ analysis: createAnalysis([], { state }) });
+
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
-
-  await pressButton("Pick the bottle");
-  await pickFromSearch(BUFFALO_TRACE);
-
-  await expectSubmittedItems([{ bottleId: BUFFALO_TRACE.id, detectionIndex: null }]);
 });
+
+test.each(["analyzed", "failed"] as const)(
+  "submits a manual pick for an empty %s photo",
+  async (state) => {
+    await renderReview({ analysis: createAnalysis([], { state }) });
+
+    await pressButton("Pick the bottle");
+    await pickFromSearch(BUFFALO_TRACE);
+
+    await expectSubmittedItems([{ bottleId: BUFFALO_TRACE.id, detectionIndex: null }]);
+  },
+);
 
 describe("a price far from the median", () => {
   beforeEach(async () => {

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 
 import { BottleIllustration } from "@/components/bottle/BottleIllustration";
+import { GradientBackground } from "@/components/GradientBackground";
 import { Logo } from "@/components/Logo";
 import { Text } from "@/components/Text";
 import { brand, radius, spacing } from "@/theme/tokens";
@@ -52,17 +52,7 @@ export function WelcomeHero(): ReactElement {
 
   return (
     <View style={[styles.hero, { paddingTop: insets.top }]}>
-      <View style={StyleSheet.absoluteFill}>
-        <Svg width="100%" height="100%" aria-hidden>
-          <Defs>
-            <LinearGradient id="welcome-background" x1="0" y1="0" x2="0" y2="1">
-              <Stop offset="0" stopColor={brand.navyDeep} />
-              <Stop offset="1" stopColor={brand.navyLight} />
-            </LinearGradient>
-          </Defs>
-          <Rect width="100%" height="100%" fill="url(#welcome-background)" />
-        </Svg>
-      </View>
+      <GradientBackground topColor={brand.navyDeep} bottomColor={brand.navyLight} />
       <View style={styles.title}>
         <Logo size={isTall ? 92 : 56} />
         <Text

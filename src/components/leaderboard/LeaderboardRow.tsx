@@ -5,6 +5,7 @@ import { CardSegment } from "@/components/CardSegment";
 import { Text } from "@/components/Text";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import type { LeaderboardEntry } from "@/lib/api/generated";
+import { formatInteger } from "@/lib/format";
 import { describeEntry } from "@/lib/leaderboard";
 import { spacing } from "@/theme/tokens";
 
@@ -36,7 +37,7 @@ export function LeaderboardRow({ entry, ...segmentProps }: LeaderboardRowProps):
         <Text variant="labelLarge" style={styles.handle}>
           {isCurrentUser ? "You" : handle}
         </Text>
-        <Text variant="price">{points.toLocaleString("en-US")}</Text>
+        <Text variant="price">{formatInteger(points)}</Text>
       </View>
     </CardSegment>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/Text";
 import type { Leaderboard } from "@/lib/api/generated";
-import { formatCount } from "@/lib/format";
+import { formatCount, formatInteger } from "@/lib/format";
 import { formatOrdinal, formatRankProgress } from "@/lib/leaderboard";
 import { brand, radius, spacing } from "@/theme/tokens";
 
@@ -25,7 +25,7 @@ export function OwnRankBar({ leaderboard }: { leaderboard: Leaderboard }): React
       style={styles.bar}
     >
       <Text variant="price" color="onAccent" style={styles.rank}>
-        {isRanked ? rank.toLocaleString("en-US") : "–"}
+        {isRanked ? formatInteger(rank) : "–"}
       </Text>
       <View style={styles.text}>
         <Text variant="titleMedium" color="onAccent">
@@ -36,7 +36,7 @@ export function OwnRankBar({ leaderboard }: { leaderboard: Leaderboard }): React
         </Text>
       </View>
       <Text variant="price" color="onAccent">
-        {points.toLocaleString("en-US")}
+        {formatInteger(points)}
       </Text>
     </View>
   );

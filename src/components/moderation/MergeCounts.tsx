@@ -4,7 +4,7 @@ import { Card } from "@/components/Card";
 import { Text } from "@/components/Text";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import type { MergeSummary } from "@/lib/api/generated";
-import { formatCount } from "@/lib/format";
+import { formatCount, formatInteger } from "@/lib/format";
 import { radius, spacing } from "@/theme/tokens";
 
 export function MergeCounts({ summary }: { summary: MergeSummary }): ReactNode {
@@ -29,7 +29,7 @@ export function MergeCounts({ summary }: { summary: MergeSummary }): ReactNode {
             aria-label={formatCount(count, noun)}
             style={[styles.tile, { backgroundColor: colors.surfaceVariant }]}
           >
-            <Text variant="priceLarge">{count.toLocaleString("en-US")}</Text>
+            <Text variant="priceLarge">{formatInteger(count)}</Text>
             <Text variant="bodySmall">{count === 1 ? noun : `${noun}s`}</Text>
           </View>
         ))}

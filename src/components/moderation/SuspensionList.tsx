@@ -1,16 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Avatar } from "@/components/Avatar";
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
 import { EmptyState } from "@/components/EmptyState";
 import { ErrorNotice } from "@/components/ErrorNotice";
-import { ListRow } from "@/components/ListRow";
+import { HunterCard } from "@/components/HunterCard";
 import { PagedList } from "@/components/PagedList";
 import { SkeletonList } from "@/components/SkeletonList";
 import { useReinstateUser, useSuspendedUsers } from "@/hooks/use-moderation";
 import type { Hunter } from "@/lib/api/generated";
-import { addLineBreakHints } from "@/lib/line-breaks";
 import { getPageItems } from "@/lib/paging";
 import { spacing } from "@/theme/tokens";
 
@@ -18,22 +14,14 @@ function SuspensionRow({ hunter }: { hunter: Hunter }): ReactNode {
   const reinstatement = useReinstateUser(hunter);
   return (
     <View style={styles.row}>
-      <Card isPadded={false}>
-        <ListRow
-          title={`@${addLineBreakHints(hunter.handle)}`}
-          leading={<Avatar handle={hunter.handle} />}
-          trailing={
-            <Button
-              label="Reinstate"
-              accessibilityLabel={`Reinstate ${hunter.handle}`}
-              variant="tonal"
-              isCompact
-              isLoading={reinstatement.isPending}
-              onPress={reinstatement.mutate}
-            />
-          }
-        />
-      </Card>
+      <HunterCard
+        handle={hunter.handle}
+        action={{
+          label: "Reinstate",
+          isLoading: reinstatement.isPending,
+          onPress: reinstatement.mutate,
+        }}
+      />
       <ErrorNotice message={reinstatement.error?.message} />
     </View>
   );

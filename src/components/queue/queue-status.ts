@@ -1,11 +1,10 @@
 import { secondsInMinute } from "date-fns/constants";
 import type { IconName } from "@/components/Icon";
 import { formatCount } from "@/lib/format";
+import { NO_BREAK_SPACE } from "@/lib/line-breaks";
 import type { QueueItem } from "@/lib/upload-queue/queue-item";
 import type { QueueError } from "@/lib/upload-queue/queued-photo";
 import type { Tone } from "@/theme/tones";
-
-const NO_BREAK_SPACE = "\u00A0";
 
 /** Any other failure is caused by the photo itself, so a retry would repeat it. */
 const RETRYABLE_FAILURE_CODES: QueueError["code"][] = [

@@ -1,12 +1,12 @@
-import { useId, type ReactNode } from "react";
+import { type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 import { BottleIllustration } from "@/components/bottle/BottleIllustration";
+import { GradientBackground } from "@/components/GradientBackground";
 import { Text } from "@/components/Text";
 import { formatPrice } from "@/lib/format";
 import { brand, fontFamily, spacing } from "@/theme/tokens";
 
-const WALL_COLORS = ["#2A211A", "#4A3625"] as const;
+const WALL_COLORS = { topColor: "#2A211A", bottomColor: "#4A3625" };
 const SHELF_COLOR = "#8A6A43";
 const BOTTLE_HEIGHT = 114;
 
@@ -19,18 +19,9 @@ const SHELF_BOTTLES = [
 
 /** Shows how to frame a shelf: straight on, with the price tags in view. */
 export function ShelfIllustration(): ReactNode {
-  const gradientId = useId();
   return (
     <View aria-hidden>
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={WALL_COLORS[0]} />
-            <Stop offset="1" stopColor={WALL_COLORS[1]} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
+      <GradientBackground {...WALL_COLORS} />
       <View style={[styles.row, styles.bottles]}>
         {SHELF_BOTTLES.map((bottle) => (
           <BottleIllustration

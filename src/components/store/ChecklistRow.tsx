@@ -54,7 +54,7 @@ function AnswerControls({ sighting, answer, onAnswer }: ChecklistRowProps): Reac
         icon={ANSWER_STYLES[kind].icon}
         tone={ANSWER_STYLES[kind].tone}
         accessibilityLabel={accessibilityLabel}
-        isLoading={answer?.kind === kind}
+        isLoading={answer?.status === "pending" && answer.kind === kind}
         isDisabled={answer !== undefined}
         onPress={() => onAnswer(kind)}
       />

@@ -74,14 +74,22 @@ test("repeats the same photo id when both responses are lost", async () => {
   expect(await phone.queue.takeUnseenResults()).toHaveLength(1);
 });
 
-test("keeps a result across restarts until it is taken", async () => {
+test("keeps a result across a restart", async () => {
   const phone = await createTestPhone();
   await phone.queue.submitReport(await phone.capturePhoto(), REPORT);
 
   await phone.restartApp();
+
   expect(await phone.queue.takeUnseenResults()).toMatchObject([{ pointsEarned: 10 }]);
+});
+
+test("does not return a taken result after a restart", async () => {
+  const phone = await createTestPhone();
+  await phone.queue.submitReport(await phone.capturePhoto(), REPORT);
+  await phone.queue.takeUnseenResults();
 
   await phone.restartApp();
+
   expect(await phone.queue.takeUnseenResults()).toEqual([]);
 });
 

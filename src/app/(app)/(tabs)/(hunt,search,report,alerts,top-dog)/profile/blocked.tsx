@@ -1,44 +1,32 @@
 import type { ReactElement } from "react";
 
-import { Avatar } from "@/components/Avatar";
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
 import { DetailHeader } from "@/components/DetailHeader";
 import { EmptyState } from "@/components/EmptyState";
 import { ErrorNotice } from "@/components/ErrorNotice";
-import { ListRow } from "@/components/ListRow";
+import { HunterCard } from "@/components/HunterCard";
 import { PagedList } from "@/components/PagedList";
 import { Screen } from "@/components/Screen";
 import { SkeletonList } from "@/components/SkeletonList";
 import { Text } from "@/components/Text";
 import { useBlockedUsers, useUnblockUser } from "@/hooks/use-blocks";
 import type { Hunter } from "@/lib/api/generated";
-import { addLineBreakHints } from "@/lib/line-breaks";
 import { getPageItems } from "@/lib/paging";
 
 export default function BlockedHuntersScreen(): ReactElement {
   const query = useBlockedUsers();
-  const unblock = useUnblockUser();
+  const unblockMutation = useUnblockUser();
   const hunters = getPageItems(query.data);
 
   function renderHunter({ id, handle }: Hunter): ReactElement {
     return (
-      <Card isPadded={false}>
-        <ListRow
-          title={`@${addLineBreakHints(handle)}`}
-          leading={<Avatar handle={handle} />}
-          trailing={
-            <Button
-              label="Unblock"
-              accessibilityLabel={`Unblock ${handle}`}
-              variant="tonal"
-              isCompact
-              isLoading={unblock.isPending && unblock.variables === id}
-              onPress={() => unblock.mutate(id)}
-            />
-          }
-        />
-      </Card>
+      <HunterCard
+        handle={handle}
+        action={{
+          label: "Unblock",
+          isLoading: unblockMutation.isPending && unblockMutation.variables === id,
+          onPress: () => unblockMutation.mutate(id),
+        }}
+      />
     );
   }
 
@@ -56,7 +44,7 @@ export default function BlockedHuntersScreen(): ReactElement {
               <Text color="onSurfaceVariant">
                 {"You don't see their photos or handles. They aren't told."}
               </Text>
-              <ErrorNotice message={unblock.error?.message} />
+              <ErrorNotice message={unblockMutation.error?.message} />
             </>
           )
         }

@@ -1,0 +1,4 @@
+export interface UndoableAction {
+  message: string;
+  onUndo: () => void;
+}
