@@ -90,7 +90,8 @@ function useCatalogMutation<Data, Variables>(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: BOTTLES_QUERY_KEY }),
+    // A failure can mean that only the response was lost.
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: BOTTLES_QUERY_KEY }),
   });
 }
 

@@ -83,6 +83,16 @@ test("offers the bottle that already has the typed barcode", async () => {
   expect(await screen.findByText("That barcode is on this bottle")).toBeOnTheScreen();
 });
 
+test("offers a bottle that was created although its response was lost", async () => {
+  await fillRequiredFields();
+  fakeApi.disconnect("POST /bottles");
+  fakeApi.respond("GET /similar-bottles", createPage([createBottleResult()]));
+
+  await pressFormButton("Create bottle");
+
+  expect(await screen.findByText("Is it already in the catalog?")).toBeOnTheScreen();
+});
+
 test("asks before discarding typed text", async () => {
   await fillRequiredFields();
 
