@@ -1,5 +1,4 @@
 import type { Database } from "../database/connect";
-import { acquireWriteLock } from "../database/locks";
 import { OperatorError } from "../operator-error";
 import type { ColumnMapping } from "./columns";
 import { formatOmissions, formatReport, type ImportReport, type PrintLine } from "./import-report";
@@ -33,10 +32,9 @@ export async function importFile<Options extends ImportOptions>(
   options.printLine(`Reading ${path}`);
   try {
     const text = await readTextFile(path);
-    const report = await database.transaction().execute(async (transaction) => {
-      await acquireWriteLock(transaction, "shared");
-      return importer(transaction, text, options);
-    });
+    const report = await database
+      .transaction()
+      .execute((transaction) => importer(transaction, text, options));
     assertHasUsableRow(report);
     options.printLine(formatReport(report));
     return report;

@@ -33,6 +33,7 @@ describe("CSV", () => {
     ["Elm,0,0", "without coordinates"],
     ["Elm,138.2,-85.7", "with coordinates that are not decimal degrees"],
     ["Elm,north,-85.7", "with coordinates that are not decimal degrees"],
+    ["Elm,-85.7,38.2", "with latitude and longitude swapped"],
     ["PEÑA LIQUORS,38.25,-85.75", "repeating an earlier row"],
   ])("skips the row %s", async (row, reason) => {
     const report = await importStoreFile(CSV + row);
@@ -107,8 +108,12 @@ describe("an unreadable file", () => {
     ['neither "features" (GeoJSON) nor "elements"', "[]"],
     ["features[0].geometry.coordinates", '{"features": [{"geometry": {"coordinates": "x"}}]}'],
     ["the Overpass result is incomplete", '{"elements": [], "remark": "runtime error: timeout"}'],
-  ])("changes nothing and says: %s", async (expectedMessage, content) => {
+  ])("is rejected with: %s", async (expectedMessage, content) => {
     await expect(importStoreFile(content)).rejects.toThrow(expectedMessage);
+  });
+
+  test("adds none of the rows before the invalid one", async () => {
+    await Promise.allSettled([importStoreFile(`${CSV}Elm, Inc,38.3,-85.7`)]);
 
     expect(await listStores()).toEqual([]);
   });

@@ -1,7 +1,7 @@
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { seedStores } from "../../src/seeds/seed-stores";
 import { createUserStore } from "../../src/services/store.service";
-import { createTestUser } from "../support/factories";
+import { createTestSighting, createTestStore, createTestUser } from "../support/factories";
 import { CENTER } from "../support/positions";
 import { server } from "../support/test-server";
 import { importStoreFile, listStores, readFixture, writeTestFiles } from "./import-support";
@@ -26,19 +26,15 @@ test.each(["license-list.csv", "overpass.json"])(
   },
 );
 
-test("makes the same stores of a chain's locator and its map features in either order", async () => {
-  const locatorFirst = await importFixtures("chain-locator.csv", "chain.geojson");
-  await server.database.deleteFrom("stores").execute();
-
-  const mapFirst = await importFixtures("chain.geojson", "chain-locator.csv");
-
-  const expectedStores = [
+test.each([
+  ["chain-locator.csv", "chain.geojson"],
+  ["chain.geojson", "chain-locator.csv"],
+])("merges the stores of %s and then %s", async (firstFileName, secondFileName) => {
+  expect(await importFixtures(firstFileName, secondFileName)).toMatchObject([
     { name: "Bulk Barrel", addressLine: "500 West 16th Street, Exampleton, KY" },
     { name: "Bulk Barrel", addressLine: "80 Depot Road, Sampleville, KY" },
     { name: "Bulk Barrel", addressLine: "9 Ridge Pkwy, Sampleville, KY" },
-  ];
-  expect(locatorFirst).toMatchObject(expectedStores);
-  expect(mapFirst).toMatchObject(expectedStores);
+  ]);
 });
 
 test("renames a locator's stores once the chain's name is given", async () => {
@@ -49,13 +45,46 @@ test("renames a locator's stores once the chain's name is given", async () => {
   expect((await listStores()).map((store) => store.name)).toEqual(Array(3).fill("Bulk Barrel"));
 });
 
-test("moves a geocoded store to its mapped position and keeps its placeId", async () => {
-  await importRows("OAK SPIRITS #12,12 OAK ST,38.25,-85.75");
-  const [geocoded] = await listStores();
+describe("a geocoded store's mapped position", () => {
+  const MAPPED_ROW = "Oak Spirits,12 Oak Street,38.26,-85.76,alcohol";
 
-  await importRows("Oak Spirits,12 Oak Street,38.26,-85.75,alcohol");
+  async function importGeocodedStore() {
+    await importRows("OAK SPIRITS #12,12 OAK ST,38.25,-85.75");
+    return server.database.selectFrom("stores").selectAll().executeTakeFirstOrThrow();
+  }
 
-  expect(await listStores()).toMatchObject([{ placeId: geocoded?.placeId, lat: 38.26 }]);
+  test("moves the store", async () => {
+    await importGeocodedStore();
+
+    await importRows(MAPPED_ROW);
+
+    expect(await listStores()).toMatchObject([{ lat: 38.26, lng: -85.76 }]);
+  });
+
+  test("keeps the store's placeId", async () => {
+    const { placeId } = await importGeocodedStore();
+
+    await importRows(MAPPED_ROW);
+
+    expect(await listStores()).toMatchObject([{ placeId }]);
+  });
+
+  test("moves the sightings of that store only", async () => {
+    await createTestSighting({ store: await importGeocodedStore() });
+    await createTestSighting({ store: await createTestStore({ lat: 39, lng: -85 }) });
+
+    await importRows(MAPPED_ROW);
+
+    const positions = await server.database
+      .selectFrom("sightings")
+      .select(["lat", "lng"])
+      .orderBy("lat")
+      .execute();
+    expect(positions).toEqual([
+      { lat: 38.26, lng: -85.76 },
+      { lat: 39, lng: -85 },
+    ]);
+  });
 });
 
 test.each([

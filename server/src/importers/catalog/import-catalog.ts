@@ -7,30 +7,18 @@ import {
   updateBottles,
 } from "../../catalog/insert-bottles";
 import type { Database } from "../../database/connect";
+import { acquireWriteLock } from "../../database/locks";
 import type { ImportOptions } from "../import-file";
 import {
   formatOmissions,
   separateOmissions,
   type ImportReport,
   type Omission,
-  type PrintLine,
 } from "../import-report";
+import { insertWithProgress } from "../insert-with-progress";
 import { planBarcodes, type PlannedBarcode } from "./plan-barcodes";
 import { planBottles, type PlannedRow } from "./plan-bottles";
 import { parsePriceList } from "./price-list";
-
-async function addBottles(
-  transaction: Database,
-  rows: PlannedRow[],
-  printLine: PrintLine,
-): Promise<void> {
-  let addedCount = 0;
-  for (const batch of splitIntoBatches(rows.map((row) => row.bottle))) {
-    await insertBottles(transaction, batch);
-    addedCount += batch.length;
-    printLine(`Adding bottles: ${addedCount} of ${rows.length}`);
-  }
-}
 
 /** Fills in the proofs that an earlier list lacked. Returns the locations of the rows used. */
 async function addProofs(transaction: Database, rows: PlannedRow[]): Promise<string[]> {
@@ -70,6 +58,7 @@ export async function importCatalog(
 ): Promise<ImportReport> {
   const { items, omissions } = separateOmissions(parsePriceList(text, columnMapping));
 
+  await acquireWriteLock(transaction, "shared");
   await lockCatalog(transaction);
   const storedBottles = await transaction
     .selectFrom("bottles")
@@ -81,7 +70,11 @@ export async function importCatalog(
   printLine(`Comparing ${items.length} bottles with the ${storedBottles.length} in the database`);
   const rows = planBottles(items, storedBottles);
   const newRows = rows.filter((row) => row.isNew);
-  await addBottles(transaction, newRows, printLine);
+  await insertWithProgress(
+    newRows.map((row) => row.bottle),
+    (batch) => insertBottles(transaction, batch),
+    { tableName: "bottles", printLine },
+  );
   const proofLocations = await addProofs(transaction, rows);
   const barcodes = await addBarcodes(transaction, rows);
   await sql`analyze bottles, bottle_words, barcodes`.execute(transaction);

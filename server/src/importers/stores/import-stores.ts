@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from "node:util";
 import { sql } from "kysely";
-import { splitIntoBatches } from "../../catalog/batches";
 import type { Database } from "../../database/connect";
-import { acquireKeyLocks } from "../../database/locks";
+import { acquireWriteLock } from "../../database/locks";
 import type { ImportOptions } from "../import-file";
 import { separateOmissions, type ImportReport, type PrintLine } from "../import-report";
+import { insertWithProgress } from "../insert-with-progress";
 import {
   matchStores,
   mergeStore,
@@ -28,17 +28,16 @@ async function insertStores(
   usedPlaceIds: Set<string>,
   printLine: PrintLine,
 ): Promise<void> {
-  let addedCount = 0;
-  for (const batch of splitIntoBatches(records)) {
-    const rows = batch.map((record) => {
-      const { name, lat, lng, addressLine, hasBranchName, hasExactPosition } = record;
-      const placeId = reservePlaceId(record, usedPlaceIds);
-      return { placeId, name, lat, lng, addressLine, hasBranchName, hasExactPosition };
-    });
-    await transaction.insertInto("stores").values(rows).execute();
-    addedCount += batch.length;
-    printLine(`Adding stores: ${addedCount} of ${records.length}`);
-  }
+  const rows = records.map((record) => {
+    const { name, lat, lng, addressLine, hasBranchName, hasExactPosition } = record;
+    const placeId = reservePlaceId(record, usedPlaceIds);
+    return { placeId, name, lat, lng, addressLine, hasBranchName, hasExactPosition };
+  });
+  await insertWithProgress(
+    rows,
+    (batch) => transaction.insertInto("stores").values(batch).execute(),
+    { tableName: "stores", printLine },
+  );
 }
 
 /** Returns the number of stores that changed. */
@@ -50,10 +49,17 @@ async function updateStores(
   for (const [record, store] of matches) {
     const mergedStore = mergeStore(store, record);
     if (isDeepStrictEqual(mergedStore, store)) continue;
-    await transaction
+    const { id, lat, lng } = await transaction
       .updateTable("stores")
       .set(mergedStore)
       .where("placeId", "=", store.placeId)
+      .returning(["id", "lat", "lng"])
+      .executeTakeFirstOrThrow();
+    // Sightings hold a copy of their store's position.
+    await transaction
+      .updateTable("sightings")
+      .set({ lat, lng })
+      .where("storeId", "=", id)
       .execute();
     updatedCount++;
   }
@@ -72,7 +78,8 @@ export async function importStores(
   );
   const distinct = separateOmissions(omitRepeatedStores(valid.items));
 
-  await acquireKeyLocks(transaction, ["store-import"]);
+  // Exclusive, so that no concurrent report copies a position that this import changes.
+  await acquireWriteLock(transaction, "exclusive");
   const stores = await transaction
     .selectFrom("stores")
     .select(["placeId", "name", "lat", "lng", "addressLine"])

@@ -30,9 +30,9 @@ function computePlaceId({ osmId, lat, lng, addressLine }: StoreRecord): string {
 
 /** Numbers the second and later stores at one address. Adds the result to `usedPlaceIds`. */
 export function reservePlaceId(record: StoreRecord, usedPlaceIds: Set<string>): string {
-  const firstChoice = computePlaceId(record);
-  let placeId = firstChoice;
-  for (let suffix = 2; usedPlaceIds.has(placeId); suffix++) placeId = `${firstChoice}-${suffix}`;
+  const basePlaceId = computePlaceId(record);
+  let placeId = basePlaceId;
+  for (let suffix = 2; usedPlaceIds.has(placeId); suffix++) placeId = `${basePlaceId}-${suffix}`;
   usedPlaceIds.add(placeId);
   return placeId;
 }

@@ -14,6 +14,8 @@ const WKT_POINT_PATTERN = /POINT\s*Z?\s*\(\s*([^\s)]+)\s+([^\s)]+)/i;
 const LEGAL_SUFFIX_PATTERN = /,? (inc|incorporated|llc|l\.l\.c|corp|corporation|ltd)\b\.?/gi;
 /** License lists append the town: "Oak Liquors / Ames". */
 const TOWN_SUFFIX_PATTERN = /( \/|\/ ).*$/;
+/** The longitudes of the eastern US are valid latitudes, south of this one. */
+const ANTARCTIC_LATITUDE = -60;
 
 export interface StoreFields extends Position {
   name: string;
@@ -80,6 +82,9 @@ export function convertStoreRow(
   }
   if (!positionSchema.safeParse(position).success) {
     return { location, reason: "with coordinates that are not decimal degrees" };
+  }
+  if (position.lat < ANTARCTIC_LATITUDE) {
+    return { location, reason: "with latitude and longitude swapped" };
   }
   return {
     location,

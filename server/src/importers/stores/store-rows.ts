@@ -1,9 +1,10 @@
-import type { ColumnMapping, SourceRow } from "../columns";
 import {
   applyColumnMapping,
   assertMappedColumnsExist,
   createSourceRow,
   normalizeColumnName,
+  type ColumnMapping,
+  type SourceRow,
 } from "../columns";
 import { parseCsv } from "../parse-csv";
 import { parseMapFeatures, type MapFeature } from "./parse-map-features";
