@@ -8,20 +8,24 @@ import { tokenizeName } from "./normalize-name";
 
 const CATALOG_DIRECTORY = join(DATA_DIRECTORY, "catalog");
 
-export interface BundledBottle {
-  /** Identifies the row across seeds: its normalized name and size. */
-  catalogKey: string;
+/** What all sizes of a bundled product share. */
+export interface BundledProduct {
   name: string;
   brand: string;
   category: BottleCategory;
   proof: number | null;
-  sizeMl: number | null;
   isAllocated: boolean;
   /** The product that the brand's name means when nothing else is said. */
   isFlagship: boolean;
   nicknames: string[];
   /** Distinctive text on the label that is not part of the name. */
   labelPhrases: string[];
+}
+
+export interface BundledBottle extends BundledProduct {
+  /** Identifies the row across seeds: its normalized name and size. */
+  catalogKey: string;
+  sizeMl: number | null;
 }
 
 const optionalNumberSchema = z

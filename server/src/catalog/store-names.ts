@@ -1,13 +1,16 @@
 import { distance } from "fastest-levenshtein";
 import { tokenizeName } from "./normalize-name";
-import { createWordSet } from "./vocabulary";
+import { createSpellingMap, createWordSet } from "./vocabulary";
 
 const GENERIC_WORDS = createWordSet(
   "the and liquor liquors wine wines spirit spirits beer beverage beverages store shop inc llc",
 );
-const ABBREVIATIONS = new Map(
-  Object.entries({ street: "st", saint: "st", avenue: "ave", road: "rd", mount: "mt" }),
-);
+const ABBREVIATIONS = createSpellingMap({
+  st: "street saint",
+  ave: "avenue",
+  rd: "road",
+  mt: "mount",
+});
 const CHARACTERS_PER_TYPO = 6;
 
 function getDistinctiveWords(name: string): string[] {

@@ -15,7 +15,7 @@ import type { Database } from "../database/connect";
 import { acquireWriteLock } from "../database/locks";
 
 /**
- * Finds each bottle's row by its catalog key. A bottle with a new key takes over the row of the
+ * Finds each bottle's row by its catalog key. A bottle with a new key reuses the row of the
  * same product and size, which was imported or spelled differently, so that its sightings stay.
  */
 function matchRows(bottles: BundledBottle[], rows: BottleRow[]): Map<BundledBottle, BottleRow> {

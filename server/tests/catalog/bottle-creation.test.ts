@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
+import { mergeTestBottles } from "../support/actions";
 import { createTestBottle, createTestUser } from "../support/factories";
-import { mergeTestBottles, searchNames } from "./search-support";
+import { searchNames } from "./search-support";
 
 const PATRON = { name: "Patrón Añejo", brand: "Patrón", category: "tequila" } as const;
 const TYPED_PATRON = { name: "patron anejo", brand: "patron", category: "tequila" };
@@ -32,7 +33,7 @@ describe("GET /similar-bottles", () => {
 });
 
 describe("POST /bottles", () => {
-  test("creates a bottle that search finds at once, also with a typo", async () => {
+  test("adds a new bottle's words to the typo dictionary", async () => {
     const user = await createTestUser();
 
     await user.post("/bottles", PATRON);

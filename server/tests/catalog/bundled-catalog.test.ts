@@ -1,11 +1,10 @@
 import { describe, expect, test } from "vitest";
 import { readBundledCatalog } from "../../src/catalog/bundled-catalog";
-import { BOTTLE_CATEGORIES } from "../../src/catalog/categories";
+import { BOTTLE_CATEGORIES, WHISKEY_CATEGORIES } from "../../src/catalog/categories";
 import { normalizeName, tokenizeName } from "../../src/catalog/normalize-name";
 
 /** The common US standards of fill for distilled spirits. */
 const LEGAL_SIZES_ML = [50, 100, 200, 375, 700, 720, 750, 900, 1000, 1750, 1800];
-const WHISKEY_CATEGORIES = ["bourbon", "rye", "scotch", "irish"];
 
 const bottles = readBundledCatalog();
 

@@ -78,7 +78,16 @@ describe.each<[string, [query: string, expectedName: string][]]>([
     [
       ["ecbp", "Elijah Craig Barrel Proof"],
       ["4 roses sb", "Four Roses Single Barrel"],
+      ["kc single barrel", "Knob Creek Single Barrel"],
+      ["hh bib", "Heaven Hill Bottled in Bond"],
       ["patron blanco", "Patrón Silver"],
+    ],
+  ],
+  [
+    "spelled numbers",
+    [
+      ["redbreast twelve", "Redbreast 12 Year"],
+      ["redbreast twenty-one year", "Redbreast 21 Year"],
     ],
   ],
   [
@@ -94,6 +103,7 @@ describe.each<[string, [query: string, expectedName: string][]]>([
     [
       ["Buffalo Trace Kentucky Straight Bourbon Whiskey", "Buffalo Trace"],
       ["rye 100 proof", "Rittenhouse Rye"],
+      ["a fifth of rit", "Rittenhouse Rye"],
       ["suntory", "Toki"],
       ["Elijah Craig Barrel Proof batch C923", "Elijah Craig Barrel Proof"],
       ["eagle rare 2019 store pick", "Eagle Rare 10 Year"],
@@ -107,12 +117,16 @@ describe.each<[string, [query: string, expectedName: string][]]>([
   });
 });
 
-test.each(["eagle rare 17", "eagle rare 1", "1793", "179", "old grand dad 115"])(
-  "matches no other number for %s",
-  async (query) => {
-    expect(await searchNames(query)).toEqual([]);
-  },
-);
+test.each([
+  "eagle rare 17",
+  "eagle rare seventeen",
+  "eagle rare 1",
+  "1793",
+  "179",
+  "old grand dad 115",
+])("matches no other number for %s", async (query) => {
+  expect(await searchNames(query)).toEqual([]);
+});
 
 test.each(["qwertyuiop", "zebra canyon bourbon", "hidden creek single barrel", "?!", "威士忌"])(
   "finds nothing for %s",

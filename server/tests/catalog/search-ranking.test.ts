@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
+import { mergeTestBottles } from "../support/actions";
 import { createTestBottle, createTestUser } from "../support/factories";
-import { mergeTestBottles, searchBottles, searchNames } from "./search-support";
+import { searchBottles, searchNames } from "./search-support";
 
 const WELLER = { name: "Weller Special Reserve", brand: "Weller", isFlagship: true };
 

@@ -1,9 +1,10 @@
 import { expect, test } from "vitest";
 import type { BundledBottle } from "../../src/catalog/bundled-catalog";
 import { seedCatalog } from "../../src/seeds/seed-catalog";
+import { mergeTestBottles } from "../support/actions";
 import { createTestBottle } from "../support/factories";
 import { server } from "../support/test-server";
-import { mergeTestBottles, searchNames } from "./search-support";
+import { searchNames } from "./search-support";
 
 const PRODUCT = { name: "Alder 10 Year", brand: "Alder" };
 const BUNDLED: BundledBottle = {
@@ -71,7 +72,7 @@ test("leaves a user's bottle of the same name unchanged", async () => {
   expect(await selectBottles().execute()).toContainEqual(userBottle);
 });
 
-test("takes over an imported bottle of the same product and size", async () => {
+test("reuses the row of an imported bottle of the same product and size", async () => {
   const { id } = await createTestBottle({
     ...PRODUCT,
     name: "Alder Bourbon 10",

@@ -4,6 +4,7 @@ import type { Database } from "../../database/connect";
 import { isNumber } from "../normalize-name";
 import { stemWord } from "../product-identity";
 import { computePhoneticKey, isTypoOf, listTranspositions } from "../typos";
+import { NUMBER_WORDS } from "../vocabulary";
 import type { ParsedQuery, SearchTerm } from "./parse-query";
 
 const MIN_WORD_LENGTH = 5;
@@ -16,7 +17,11 @@ function listCorrectableTerms({ terms }: ParsedQuery): SearchTerm[] {
   const isLongQuery = sum(terms, (term) => term.word.length) >= MIN_LONG_QUERY_LENGTH;
   const minLength = isLongQuery ? MIN_WORD_LENGTH_IN_LONG_QUERY : MIN_WORD_LENGTH;
   return terms.filter(
-    ({ word, kind }) => kind === "distinctive" && !isNumber(word) && word.length >= minLength,
+    ({ word, kind }) =>
+      kind === "distinctive" &&
+      !isNumber(word) &&
+      !NUMBER_WORDS.has(word) &&
+      word.length >= minLength,
   );
 }
 

@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from "kysely";
 import { isNumber } from "../normalize-name";
+import { NUMBER_WORDS } from "../vocabulary";
 import type { ParsedQuery, SearchTerm } from "./parse-query";
 import { formatAllForms, formatAnyOf, hasWords } from "./text-query";
 
@@ -17,7 +18,11 @@ export function startsWithBrand({ terms }: ParsedQuery): RawBuilder<boolean> {
 
 /** Keeps "Eagle Rare 17" from finding the 10 year old. */
 function hasNoOtherNumber(terms: SearchTerm[]): RawBuilder<boolean> {
-  const numberTerms = terms.filter((term) => term.kind !== "optional" && isNumber(term.word));
+  const numberTerms = terms.filter(
+    // At the start, a spelled number is part of a brand: "Four Roses".
+    ({ kind, word }, index) =>
+      kind !== "optional" && (isNumber(word) || (index > 0 && NUMBER_WORDS.has(word))),
+  );
   if (numberTerms.length === 0) return sql`true`;
   const hasNumber = hasWords("searchWords", formatAnyOf(numberTerms.map(formatAllForms)));
   return sql`(${hasNumber} or name !~ '[0-9]')`;

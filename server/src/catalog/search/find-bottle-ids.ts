@@ -14,7 +14,7 @@ interface SearchOptions {
 interface Match {
   id: string;
   /** False for a long-tail name that only happens to contain the words, as a typo's may. */
-  isConvincing: boolean;
+  isStrong: boolean;
 }
 
 /** A merged bottle's row stands for the bottle that it was merged into. */
@@ -29,7 +29,7 @@ async function rankMatches(
   )`;
   const { rows } = await sql<Match>`
     select coalesce(merged_into, id) as id,
-      bool_or(source = 'bundled' or ${startsWithBrand(query)}) as is_convincing
+      bool_or(source = 'bundled' or ${startsWithBrand(query)}) as is_strong
     from bottles
     where ${filter} and ${category ? hasCategory : sql`true`}
     group by 1
@@ -52,7 +52,7 @@ async function rankInexactMatches(
 
 /**
  * The ids of the bottles that `text` describes, best first. Each pass is more tolerant than the
- * one before, and runs only if that one found nothing convincing.
+ * one before, and runs only if that one found no strong match.
  */
 export async function findBottleIds(
   database: Database,
@@ -62,7 +62,7 @@ export async function findBottleIds(
   const query = parseQuery(text);
   if (query.terms.length === 0) return [];
   const exactMatches = await rankMatches(database, query, hasEveryTerm(query), options);
-  const matches = exactMatches[0]?.isConvincing
+  const matches = exactMatches[0]?.isStrong
     ? exactMatches
     : await rankInexactMatches(database, query, options);
   return matches.map((match) => match.id);

@@ -14,6 +14,10 @@ import { listJoinedWords } from "./search-columns";
 const MAX_TERM_COUNT = 16;
 const MIN_DISTINCTIVE_WORD_LENGTH = 3;
 const MIN_INFLECTED_WORD_LENGTH = 4;
+/** A fifth is the standard size, which ranks first anyway. */
+const FIFTH_PATTERN = /\b(a )?fifth of\b/i;
+const COMPOUND_NUMBER_PATTERN =
+  /\b(twenty)[\s-]+(one|two|three|four|five|six|seven|eight|nine)\b/gi;
 
 /**
  * - `optional`: a stop word, a filler, an initial or a release year, which a result may lack.
@@ -72,10 +76,12 @@ function createTerm(word: string, index: number, words: string[]): SearchTerm {
 }
 
 export function parseQuery(query: string): ParsedQuery {
-  const { text, sizeMl } = extractSize(query);
+  const { text, sizeMl } = extractSize(query.replace(FIFTH_PATTERN, " "));
   // Alone, "mini" or "pint" is the start of a name.
   const nameText = splitWords(text).length > 0 ? text : query;
-  const terms = splitWords(nameText).slice(0, MAX_TERM_COUNT).map(createTerm);
+  const terms = splitWords(nameText.replace(COMPOUND_NUMBER_PATTERN, "$1$2"))
+    .slice(0, MAX_TERM_COUNT)
+    .map(createTerm);
   const hasRequiredTerm = terms.some((term) => term.kind !== "optional");
   const identityWords = getIdentityWords(nameText);
   return {

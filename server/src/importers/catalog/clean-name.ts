@@ -15,6 +15,8 @@ const ANNOTATION_PATTERNS = [
   /(?<=.)\btravell?er\b/gi,
   // Bottles per case: "12/CS", "6/750ML".
   /\b\d+\/(cs\b|(?=[\d.]+\s*(ml|l)\b))/gi,
+  // Oregon's color class, after the tequila's own class.
+  /(?<=\b(blanco|silver|plata|reposado|anejo) (tequila )?)(white|gold|gld)\b(?=( teq(uila)?)?\W*$)/gi,
   // A barrel's serial number.
   /[-#\s]\s*\d{5,}\b/g,
 ];

@@ -1,54 +1,14 @@
-import type { BottleRow } from "../../catalog/insert-bottles";
+import type { BundledProduct } from "../../catalog/bundled-catalog";
 import { isInitial, isNumber, isReleaseYear } from "../../catalog/normalize-name";
-import { getIdentityWords } from "../../catalog/product-identity";
-import { isTypoOf } from "../../catalog/typos";
+import { getComparedWords, removeOmissibleWords, subtractWords } from "./compared-words";
 import type { ListedBottle } from "./price-list";
 
-const MIN_MISSPELLED_WORD_LENGTH = 5;
+/** Lists round proofs. */
+const EQUAL_PROOF_TOLERANCE = 1;
+const TEQUILA_CLASS_WORDS = ["blanco", "reposado", "extra", "anejo"];
 
-/** Words that a list adds to a name, or leaves out, without meaning another product. */
-const OMISSIBLE_WORDS = new Set(
-  getIdentityWords(`
-    original classic premium label edition series finish finished blended blend handmade imported
-    organic london dry distillery distilling company spirits grande amber infused natural joven
-    liquor cocktail flask us american canadian japanese tennessee texas french swedish polish
-    italian mexican english russian dutch dominican islay highland speyside
-    twist tw square ceramic junior distillers collection malt british vi colonel
-  `),
-);
-const OMISSIBLE_PHRASE_PATTERN = /\b(single malt|sm|(100 )?agave|cask(?= finish|$))\b/g;
-const EQUIVALENT_WORDS = new Map([
-  ["silver", "blanco"],
-  ["plata", "blanco"],
-  ["proof", "strength"],
-  ["sb", "single barrel"],
-]);
-
-export function getComparedWords(text: string): string[] {
-  return getIdentityWords(text).flatMap((word) => EQUIVALENT_WORDS.get(word)?.split(" ") ?? word);
-}
-
-function isSameWord(first: string, second: string): boolean {
-  if (first === second) return true;
-  const isLongEnough = Math.min(first.length, second.length) >= MIN_MISSPELLED_WORD_LENGTH;
-  return isLongEnough && first[0] === second[0] && isTypoOf(first, second);
-}
-
-/** Removes one occurrence per word, so that "Double Double Oaked" differs from "Double Oaked". */
-function subtractWords(words: string[], otherWords: string[]): string[] {
-  return otherWords.reduce((remainingWords, otherWord) => {
-    const index = remainingWords.findIndex((word) => isSameWord(word, otherWord));
-    return index === -1 ? remainingWords : remainingWords.toSpliced(index, 1);
-  }, words);
-}
-
-function removeOmissibleWords(words: string[]): string[] {
-  const text = words.join(" ").replace(OMISSIBLE_PHRASE_PATTERN, "");
-  return text.split(" ").filter((word) => word !== "" && !OMISSIBLE_WORDS.has(word));
-}
-
-interface Candidate {
-  bottle: BottleRow;
+export interface Candidate {
+  bottle: BundledProduct;
   /** The words of its name, or of one nickname. */
   words: string[];
   brandWords: string[];
@@ -57,7 +17,7 @@ interface Candidate {
 }
 
 export interface Comparison {
-  bottle: BottleRow;
+  bottle: BundledProduct;
   /** Every word that only one of the names has. */
   differentWords: string[];
   /** Those that could mean another product: of the listed name, and of the bottle's. */
@@ -65,18 +25,35 @@ export interface Comparison {
   missingWords: string[];
   /** The words of both names, apart from the brand. */
   sharedWords: string[];
+  /** Undefined if either proof is unknown. */
+  proofDifference: number | undefined;
+  hasEqualProof: boolean;
 }
 
-export function listCandidates(bottle: BottleRow): Candidate[] {
-  const brandWords = getComparedWords(bottle.brand);
-  const facts = [bottle.name, bottle.category, ...bottle.labelPhrases];
-  const factWords = facts.flatMap(getComparedWords);
-  return [bottle.name, ...bottle.nicknames].map((name) => ({
+/** `name` is the bottle's name or one of its nicknames. */
+export function createCandidate(bottle: BundledProduct, name: string): Candidate {
+  return {
     bottle,
     words: getComparedWords(name),
-    brandWords,
-    factWords,
-  }));
+    brandWords: getComparedWords(bottle.brand),
+    factWords: [bottle.name, bottle.category, ...bottle.labelPhrases].flatMap(getComparedWords),
+  };
+}
+
+function computeProofDifference(listed: ListedBottle, bottle: BundledProduct): number | undefined {
+  if (listed.proof === null || bottle.proof === null) return undefined;
+  // Some rows have the ABV in the proof column.
+  return listed.proof * 2 === bottle.proof ? 0 : Math.abs(listed.proof - bottle.proof);
+}
+
+/** Lists keep the single-digit ages that many bourbon and rye labels have dropped. */
+function isUnstatedAge(word: string, listed: ListedBottle, bottle: BundledProduct): boolean {
+  return (
+    ["bourbon", "rye"].includes(bottle.category) &&
+    !bottle.name.includes("Year") &&
+    word.length === 1 &&
+    listed.name.includes(` ${word} Year`)
+  );
 }
 
 export function compareNames(
@@ -88,24 +65,41 @@ export function compareNames(
   const words = listedWords.join("") === candidate.words.join("") ? listedWords : candidate.words;
   const extraWords = subtractWords(listedWords, words);
   const missingWords = subtractWords(words, listedWords);
-  const variantWords = removeOmissibleWords(subtractWords(listedWords, brandWords));
-  const sharedWords = variantWords.filter((word) => words.includes(word));
+  const sharedWords = removeOmissibleWords(
+    subtractWords(subtractWords(words, missingWords), brandWords),
+  );
+  const isProof = (word: string): boolean =>
+    bottle.proof !== null && Math.abs(Number(word) - bottle.proof) < EQUAL_PROOF_TOLERANCE;
+  const proofDifference = computeProofDifference(listed, bottle);
+  const hasEqualProof = proofDifference !== undefined && proofDifference <= EQUAL_PROOF_TOLERANCE;
+  const meansFlagship =
+    listed.brand === bottle.brand &&
+    (hasEqualProof || removeOmissibleWords(extraWords).every(isProof));
   // A brand alone means its flagship. A longer name may leave out the age and the category.
   const isImplied = (word: string): boolean => {
     if (brandWords.includes(word)) return isInitial(word);
-    if (variantWords.length === 0) return bottle.isFlagship;
-    return (
-      sharedWords.length > 0 &&
-      ((isNumber(word) && !isReleaseYear(word)) || word === listed.category)
-    );
+    if (sharedWords.length === 0) return bottle.isFlagship && meansFlagship;
+    return (isNumber(word) && !isReleaseYear(word)) || word === listed.category;
   };
+  // "Herradura Legend" is an añejo, though its name has no class.
+  const isUnstatedClass = (word: string): boolean =>
+    bottle.category === "tequila" &&
+    sharedWords.length > 0 &&
+    (TEQUILA_CLASS_WORDS.includes(word) || word === "gold") &&
+    !TEQUILA_CLASS_WORDS.some((classWord) => factWords.includes(classWord));
   const isFact = (word: string): boolean =>
-    factWords.includes(word) || Number(word) === bottle.proof || isReleaseYear(word);
+    factWords.includes(word) ||
+    isReleaseYear(word) ||
+    isProof(word) ||
+    (hasEqualProof && isUnstatedAge(word, listed, bottle)) ||
+    isUnstatedClass(word);
   return {
     bottle,
     differentWords: [...extraWords, ...missingWords],
     extraWords: removeOmissibleWords(extraWords).filter((word) => !isFact(word)),
     missingWords: removeOmissibleWords(missingWords).filter((word) => !isImplied(word)),
     sharedWords,
+    proofDifference,
+    hasEqualProof,
   };
 }

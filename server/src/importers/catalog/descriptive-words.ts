@@ -1,13 +1,14 @@
 import { rollup } from "d3-array";
-import { getIdentityWords, type Product } from "../../catalog/product-identity";
+import type { Product } from "../../catalog/product-identity";
 import { SPIRIT_WORDS } from "../../catalog/vocabulary";
+import { getComparedWords } from "./compared-words";
 
 const MIN_BRAND_COUNT = 4;
 
 /** The words that several brands use to name a variant: flavors, casks, colors and grades. */
 export function findDescriptiveWords(products: Product[]): ReadonlySet<string> {
   const uses = products.flatMap(({ name, brand }) =>
-    getIdentityWords(name.replace(brand, " ")).map((word) => ({ word, brand })),
+    getComparedWords(name.replace(brand, " ")).map((word) => ({ word, brand })),
   );
   const brandCounts = rollup(
     uses,

@@ -2,6 +2,7 @@ import { group } from "d3-array";
 import { getStandardWords, stemWord } from "../../catalog/product-identity";
 import { computePhoneticKey, isOneEditApart } from "../../catalog/typos";
 import { createWordSet } from "../../catalog/vocabulary";
+import { BRAND_ALIASES } from "./brand-aliases";
 
 const MAX_BRAND_WORD_COUNT = 5;
 const MIN_MISSPELLED_BRAND_LENGTH = 7;
@@ -17,18 +18,23 @@ function computeBrandKey(text: string): string {
 export function createBrandFinder(
   knownBrands: string[],
 ): (name: string) => { name: string; brand: string } | undefined {
-  const brands = knownBrands.map((brand) => ({ brand, key: computeBrandKey(brand) }));
-  const brandsBySound = group(brands, ({ key }) => computePhoneticKey(key));
+  const brands = knownBrands.flatMap((brand) =>
+    [brand, ...(BRAND_ALIASES.get(brand) ?? [])].map((spelling) => ({
+      brand,
+      key: computeBrandKey(spelling),
+      wordCount: spelling.split(" ").length,
+    })),
+  );
+  const brandsByPhoneticKey = group(brands, ({ key }) => computePhoneticKey(key));
 
   function findBrand(text: string): string | undefined {
     const key = computeBrandKey(text);
-    const candidates = brandsBySound.get(computePhoneticKey(key)) ?? [];
+    const candidates = brandsByPhoneticKey.get(computePhoneticKey(key)) ?? [];
     const exactMatch = candidates.find((candidate) => candidate.key === key);
     if (exactMatch || key.length < MIN_MISSPELLED_BRAND_LENGTH) return exactMatch?.brand;
     const wordCount = text.split(" ").length;
     return candidates.find(
-      (candidate) =>
-        candidate.brand.split(" ").length === wordCount && isOneEditApart(key, candidate.key),
+      (candidate) => candidate.wordCount === wordCount && isOneEditApart(key, candidate.key),
     )?.brand;
   }
 

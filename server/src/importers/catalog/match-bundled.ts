@@ -1,91 +1,75 @@
-import { group, least } from "d3-array";
-import { BOTTLE_CATEGORIES, WHISKEY_CATEGORIES } from "../../catalog/categories";
-import type { BottleRow } from "../../catalog/insert-bottles";
-import { isNumber } from "../../catalog/normalize-name";
-import { getSpiritWords } from "../../catalog/product-identity";
-import { createWordSet } from "../../catalog/vocabulary";
-import { compareNames, getComparedWords, listCandidates, type Comparison } from "./compare-names";
+import { group, min } from "d3-array";
+import type { BundledProduct } from "../../catalog/bundled-catalog";
+import { getBaseName } from "./base-name";
+import { compareNames, type Candidate, type Comparison } from "./compare-names";
+import { getComparedWords } from "./compared-words";
+import { isMatch } from "./match-rules";
 import type { ListedBottle } from "./price-list";
 
-// A wrong match gives a bundled bottle another product's barcode, which is worse than a duplicate
-// that a moderator can merge. So the words of both names must be accounted for.
-
-const MAX_PROOF_DIFFERENCE = 6;
-/** Lists round proofs. */
-const EQUAL_PROOF_TOLERANCE = 1;
-
-const GRADE_WORDS = createWordSet("small batch single barrel cask strength select reserve vintage");
-const VARIANT_MARKERS = createWordSet("cask finish finished edition");
-
-function hasCompatibleType(listed: ListedBottle, bottle: BottleRow): boolean {
-  const listedWords = getSpiritWords(listed.name);
-  const bottleWords = getSpiritWords(bottle.name);
-  const knownWords = [...bottleWords, bottle.category];
-  if (listedWords.some((word) => word !== "whiskey" && knownWords.includes(word))) return true;
-  if (BOTTLE_CATEGORIES.some((category) => listedWords.includes(category))) return false;
-  if (bottle.category === "other") {
-    return listedWords.length === 0 || bottleWords.every((word) => listedWords.includes(word));
-  }
-  if (listed.category) return listed.category === bottle.category;
-  return !listed.isWhiskey || WHISKEY_CATEGORIES.includes(bottle.category);
+function listContestedWords(
+  { bottle, sharedWords }: Comparison,
+  comparisons: Comparison[],
+): string[] {
+  return comparisons
+    .filter((other) => other.bottle !== bottle && other.bottle.brand === bottle.brand)
+    .filter((other) => other.sharedWords.length >= sharedWords.length)
+    .flatMap((other) => other.sharedWords);
 }
 
-function isMatch(
-  listed: ListedBottle,
-  comparison: Comparison,
-  descriptiveWords: ReadonlySet<string>,
-): boolean {
-  const { bottle, differentWords, extraWords, missingWords, sharedWords } = comparison;
-  const unexplainedWords = [...extraWords, ...missingWords];
-  const proofDifference = listed.proof && bottle.proof && Math.abs(listed.proof - bottle.proof);
-  if (unexplainedWords.length === 0) {
-    return differentWords.length === 0 || (proofDifference ?? 0) <= MAX_PROOF_DIFFERENCE;
-  }
-  if (listed.brand !== bottle.brand || sharedWords.length === 0) return false;
-  const hasEqualProof = proofDifference !== null && proofDifference <= EQUAL_PROOF_TOLERANCE;
-  // A shortened name: "Baker's 7 Year" for "Baker's 7 Year Single Barrel".
-  const mayBeShortened = bottle.isFlagship || missingWords.every((word) => GRADE_WORDS.has(word));
-  if (extraWords.length === 0 && mayBeShortened) {
-    return hasEqualProof || (proofDifference === null && sharedWords.some(isNumber));
-  }
-  // One more word that names no variant: "12 Year Centenario", but not "12 Year Jamaican Cask".
-  const namesVariant =
-    unexplainedWords.some((word) => isNumber(word) || descriptiveWords.has(word)) ||
-    differentWords.some((word) => VARIANT_MARKERS.has(word));
-  const isSpecific = sharedWords.some((word) => word !== bottle.category);
-  return hasEqualProof && isSpecific && unexplainedWords.length === 1 && !namesVariant;
+function filterByMinimum(
+  matches: Comparison[],
+  countWords: (match: Comparison) => number,
+): Comparison[] {
+  const minCount = min(matches, countWords);
+  return matches.filter((match) => countWords(match) === minCount);
 }
 
-function compareMatches(first: Comparison, second: Comparison): number {
-  const countUnexplained = (match: Comparison): number =>
-    match.extraWords.length + match.missingWords.length;
-  return (
-    countUnexplained(first) - countUnexplained(second) ||
-    first.differentWords.length - second.differentWords.length
+/** The closest match. Of equally close ones the flagship, and otherwise none. */
+function chooseBottle(matches: Comparison[]): BundledProduct | undefined {
+  // "Evan Williams 1783" is not the flagship, though that has the year on its label too.
+  const namedMatches = matches.filter((match) => match.sharedWords.length > 0);
+  const closeMatches = filterByMinimum(
+    namedMatches.length > 0 ? namedMatches : matches,
+    ({ extraWords, missingWords }) => extraWords.length + Math.sign(missingWords.length),
   );
+  // A name that shortens several names is not closer to the shortest of them.
+  const closestMatches = filterByMinimum(closeMatches, ({ missingWords, differentWords }) =>
+    missingWords.length > 0 ? 0 : differentWords.length,
+  );
+  const bottles = [...new Set(closestMatches.map((match) => match.bottle))];
+  return bottles.length === 1 ? bottles[0] : bottles.find((bottle) => bottle.isFlagship);
 }
 
 /** Returns a function that finds the one bundled product that a listed name means, if any. */
 export function createBundledMatcher(
-  bundledBottles: BottleRow[],
+  candidates: Candidate[],
   descriptiveWords: ReadonlySet<string>,
-): (listed: ListedBottle) => BottleRow | undefined {
-  const candidates = bundledBottles.flatMap(listCandidates);
+): (listed: ListedBottle) => BundledProduct | undefined {
   const candidatesByBrand = group(candidates, ({ bottle }) => bottle.brand);
   const candidatesByFirstWord = group(candidates, ({ words }) => words[0]);
-  return (listed) => {
+  const candidatesByWordAfterBrand = group(
+    candidates,
+    ({ words, brandWords }) => words[brandWords.length],
+  );
+
+  function findBottle(listed: ListedBottle): BundledProduct | undefined {
     const listedWords = getComparedWords(listed.name);
     const relatedCandidates = new Set([
       ...(candidatesByBrand.get(listed.brand) ?? []),
+      ...(candidatesByWordAfterBrand.get(listedWords[0] ?? "") ?? []),
       ...listedWords.flatMap((word) => candidatesByFirstWord.get(word) ?? []),
     ]);
-    const matches = [...relatedCandidates]
-      .map((candidate) => compareNames(listed, listedWords, candidate))
-      .filter((comparison) => isMatch(listed, comparison, descriptiveWords))
-      .filter(({ bottle }) => hasCompatibleType(listed, bottle));
-    const best = least(matches, compareMatches);
-    const bestMatches = matches.filter((match) => best && compareMatches(match, best) === 0);
-    const bottles = [...new Set(bestMatches.map((match) => match.bottle))];
-    return bottles.length === 1 ? bottles[0] : bottles.find((bottle) => bottle.isFlagship);
-  };
+    const comparisons = [...relatedCandidates].map((candidate) =>
+      compareNames(listed, listedWords, candidate),
+    );
+    const matches = comparisons.filter((comparison) => {
+      const contestedWords = listContestedWords(comparison, comparisons);
+      return isMatch(listed, comparison, { descriptiveWords, contestedWords });
+    });
+    return chooseBottle(matches);
+  }
+
+  // The whole name comes first, since the catalog has some barrel picks as products.
+  return (listed) =>
+    findBottle(listed) ?? findBottle({ ...listed, name: getBaseName(listed.name) });
 }

@@ -1,17 +1,39 @@
 import { greatest, group, rollup } from "d3-array";
 import { tokenizeName } from "../../catalog/normalize-name";
-import { STANDARD_SPELLINGS } from "../../catalog/vocabulary";
+import { createSpellingMap, STANDARD_SPELLINGS } from "../../catalog/vocabulary";
 import { convertToTitleCase } from "../title-case";
 
 /** Standard spellings that would misprint a label: "Scotch Whisky", "Stagg Jr.", "Number Juan". */
 const LITERAL_WORD_PATTERN = /^(whisky|jr|co|number|bottle|barrels|saint|years)$/;
+/** Abbreviations and typos that are unambiguous in a price list, but not in a query or on a label. */
+const LIST_SPELLINGS = createSpellingMap({
+  american: "amer",
+  anniversary: "aniv aniversary",
+  cabernet: "cab",
+  collection: "coll",
+  estate: "est",
+  flavored: "fl flv",
+  limited: "limit",
+  malt: "mlt",
+  margarita: "marg",
+  organic: "org",
+  premium: "prem",
+  private: "priv pvt prvt",
+  release: "rel",
+  silver: "sliver",
+  single: "sng",
+  straight: "str strait striaght",
+  whiskey: "why wky whk whky",
+});
 const MIN_RESPELLED_WORD_LENGTH = 4;
 
 function expandAbbreviations(name: string): string {
   return name
     .toLowerCase()
     .replace(/(?<=\s)([a-z]+)\.?(?=\s|$)/g, (text, word: string) =>
-      LITERAL_WORD_PATTERN.test(word) ? text : (STANDARD_SPELLINGS.get(word) ?? text),
+      LITERAL_WORD_PATTERN.test(word)
+        ? text
+        : (STANDARD_SPELLINGS.get(word) ?? LIST_SPELLINGS.get(word) ?? text),
     );
 }
 

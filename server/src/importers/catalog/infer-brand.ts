@@ -21,10 +21,10 @@ function canBeBrand(words: string[]): boolean {
 }
 
 /**
- * Returns a function that guesses the brand of one of `names`: its first words, as far as they
+ * Returns a function that infers the brand of one of `names`: its first words, as far as they
  * describe no variant and the other names that start the same way share them.
  */
-export function createBrandGuesser(
+export function createBrandInferrer(
   names: string[],
   descriptiveWords: ReadonlySet<string>,
 ): (name: string) => string {
