@@ -29,7 +29,7 @@ import { SIGHTINGS_QUERY_KEY } from "./use-sightings";
 import { STORES_QUERY_KEY } from "./use-stores";
 
 /** The key omits the origin, so that the list stays available when the user moves on a weak signal. */
-export const HUNT_ITEMS_QUERY_KEY = ["hunt-items"] as const;
+const HUNT_ITEMS_QUERY_KEY = ["hunt-items"] as const;
 
 const BOTTLE_DETAIL_QUERIES = { queryKey: [...BOTTLES_QUERY_KEY, "detail"] };
 

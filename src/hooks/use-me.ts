@@ -25,7 +25,7 @@ import { DEVICE_QUERY_SCOPE, invalidateServerQueries } from "@/lib/query-invalid
 import { usePosition } from "./use-position";
 
 /** Covers the user and their reports. */
-export const ME_QUERY_KEY = ["me"] as const;
+const ME_QUERY_KEY = ["me"] as const;
 
 /** Two decimals of a degree are about 1 km. */
 const LAST_LOCATION_DECIMAL_COUNT = 2;

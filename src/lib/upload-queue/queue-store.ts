@@ -4,7 +4,7 @@ import type { ReportResult } from "@/lib/api/generated";
 
 import type { Capture, QueuedPhoto } from "./queued-photo";
 
-export interface PendingCapture extends Capture {
+interface PendingCapture extends Capture {
   /** Null until the camera has returned. */
   sourceUri: string | null;
 }
