@@ -15,6 +15,7 @@ const DELIMITERS = [",", ";", "\t", "|"];
 const LINE_ENDINGS = ["\r\n", "\n", "\r"];
 /** Titles and notes may stand above the header. */
 const MAX_HEADER_LINE = 20;
+const MAX_QUOTED_LINE_LENGTH = 500;
 
 interface CsvFormat<Field extends string> {
   columnNames: ColumnNames<Field>;
@@ -62,7 +63,9 @@ function findHeader<Field extends string>(text: string, format: CsvFormat<Field>
   });
   if (header) return header;
   const expected = format.requiredFieldSets.map((fields) => fields.join(" + ")).join(" or ");
-  const found = greatest(candidates, (line) => line.cells.length)?.cells.join(", ");
+  const found = greatest(candidates, (line) => line.cells.length)
+    ?.cells.join(", ")
+    .slice(0, MAX_QUOTED_LINE_LENGTH);
   throw new OperatorError(
     `no header row has columns for ${expected} (found: ${found}); name them with --column FIELD=COLUMN`,
   );

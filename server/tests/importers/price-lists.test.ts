@@ -50,6 +50,7 @@ describe("rows", () => {
     ["ELM MALBEC;750;;;ARGENTINA", "not a spirit (wine, beer, mixer or supplies)"],
     ["ELM RYE;355;;;DOMESTIC BEER", "not a spirit (wine, beer, mixer or supplies)"],
     ["ELM GIN W/2 GLASSES;750", "a gift set"],
+    ["ELM GIN W /TONIC;750", "a gift set"],
     ["ELM GIN;4pk", "a multipack or can"],
     ["ELM GIN;0", "with a size that is not 20 to 6000 mL"],
     ["ELM GIN;750;900", "with a proof that is not 0 to 200"],
@@ -89,6 +90,16 @@ describe("rows", () => {
 
     const brands = (await listImportedBottles()).map((bottle) => bottle.brand);
     expect(brands).toEqual(Array(3).fill("Quill Creek Mill"));
+  });
+
+  test("rejects a store list", async () => {
+    await expect(importPriceList(await readFixture("chain-locator.csv"))).rejects.toThrow(
+      "no header row has columns for name + size or name + proof or name + upc",
+    );
+  });
+
+  test("quotes only the first 500 characters of an unknown header", async () => {
+    await expect(importPriceList("x".repeat(501))).rejects.toThrow(`(found: ${"x".repeat(500)})`);
   });
 
   test("uses an explicit column mapping", async () => {

@@ -21,6 +21,8 @@ describe.each<[string, [row: string, expectedName: string][]]>([
     "a brand alone",
     [
       ["EAGLE RARE KY STRAIGHT BOURBON WHISKEY", "Eagle Rare 10 Year"],
+      ["CASAMIGOS TEQUILA", "Casamigos Blanco"],
+      ["VERY OLD BARTON;86", "Very Old Barton 86 Proof"],
       ["SMIRNOFF 80PRF", "Smirnoff No. 21 Vodka"],
     ],
   ],
@@ -52,6 +54,7 @@ describe.each<[string, [row: string, expectedName: string][]]>([
     "an extended name",
     [
       ["EAGLE RARE 10YR FRANKFORT;90", "Eagle Rare 10 Year"],
+      ["LARCENY SMALL BATCH SUPER BOWL EDITION;92", "Larceny Small Batch"],
       ["EL DORADO SPECIAL RESERVE 15YR", "El Dorado 15 Year"],
       ["WELLER SPECIAL RESERVE 7YR;90", "Weller Special Reserve"],
       ["DON JULIO 1942 ANEJO", "Don Julio 1942"],
@@ -60,6 +63,7 @@ describe.each<[string, [row: string, expectedName: string][]]>([
   [
     "one bottling",
     [
+      ["DON JULIO REPOSADO GIFTBOX", "Don Julio Reposado"],
       ["EAGLE RARE 10YR 2023", "Eagle Rare 10 Year"],
       ["EAGLE RARE SINGLE BARREL SELECT", "Eagle Rare 10 Year"],
       ["WELLER FULL PROOF BARREL PICK", "Weller Full Proof"],
@@ -84,6 +88,11 @@ test.each([
   ["another age", "EAGLE RARE 14YR;90"],
   ["another proof", "EAGLE RARE;115"],
   ["another spirit", "EAGLE RARE VODKA;90"],
+  ["a bourbon brand's single malt", "EAGLE RARE SINGLE MALT;90"],
+  ["a rum named like a whiskey", "BARRELL PRIVATE RELEASE RUM"],
+  ["a distiller's edition", "EAGLE RARE DISTILLERS EDITION;90"],
+  ["a cocktail of half the proof", "ON THE ROCKS SPARKLING MARGARITA;20"],
+  ["a bourbon brand's blended whiskey", "EAGLE RARE BLENDED WHISKEY;90"],
   ["another cask", "EAGLE RARE 10YR MADEIRA CASK;90"],
   ["one of two flavors", "SVEDKA PINEAPPLE;70"],
   ["a sibling product's line", "PATRON AHUMADO REPOSADO;80"],

@@ -9,6 +9,7 @@ const BOTTLING_PATTERNS = [
   /(?<= (pact|edition)) (no\b|#)?[ .]*\d+$| \d+\.\d$/i,
   // One batch's proof.
   /(?<= (strength|proof)) \d+ proof| \d+\.\d+ proof/i,
+  / barrel finish$/i,
   // Packaging.
   / (giftbox|gb|art box|can+ister|tin|decanter|traypack|general release|ready.to.(drink|serve)|r-t-d)\b/gi,
   / (holiday|lunar new year)( label| \d{4})?$/i,

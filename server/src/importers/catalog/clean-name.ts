@@ -3,7 +3,7 @@ import { extractSize } from "../../catalog/sizes";
 const MULTIPACK_PATTERN =
   /(\b|\d)(packs?|pks?|pak|cans?|cn)\b|\b(variety|sampler|bucket|calendar|assorted|combo|tray)\b/i;
 const GIFT_SET_PATTERN =
-  /\bw\/|\b(vap|gift|kit|set)\b|\b(with|w) .*\b(glass(es)?|cups?|mugs?|flask|shaker|bag|box)\b/i;
+  /\bw ?\/|\b(vap|gift|kit|set)\b|\b(with|w) .*\b(glass(es)?|cups?|mugs?|flask|shaker|bag|box)\b/i;
 
 /** What a list says about its own stock and packaging, and not about the product. */
 const ANNOTATION_PATTERNS = [
@@ -16,7 +16,7 @@ const ANNOTATION_PATTERNS = [
   // Bottles per case: "12/CS", "6/750ML".
   /\b\d+\/(cs\b|(?=[\d.]+\s*(ml|l)\b))/gi,
   // Oregon's color class, after the tequila's own class.
-  /(?<=\b(blanco|silver|plata|reposado|anejo) (tequila )?)(white|gold|gld)\b(?=( teq(uila)?)?\W*$)/gi,
+  /(?<=\b(blanco|silver|plata|reposado|anejo|1942) (tequila )?)(white|gold|gld)\b(?=( teq(uila)?)?\W*$)/gi,
   // A barrel's serial number.
   /[-#\s]\s*\d{5,}\b/g,
 ];

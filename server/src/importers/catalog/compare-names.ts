@@ -5,6 +5,7 @@ import type { ListedBottle } from "./price-list";
 
 /** Lists round proofs. */
 const EQUAL_PROOF_TOLERANCE = 1;
+const MIN_SPIRIT_PROOF = 80;
 const TEQUILA_CLASS_WORDS = ["blanco", "reposado", "extra", "anejo"];
 
 export interface Candidate {
@@ -30,20 +31,34 @@ export interface Comparison {
   hasEqualProof: boolean;
 }
 
-/** `name` is the bottle's name or one of its nicknames. */
-export function createCandidate(bottle: BundledProduct, name: string): Candidate {
-  return {
+/** One candidate for the bottle's name, and one for each nickname. */
+export function listCandidates(
+  bottle: BundledProduct,
+  spellBrand: (name: string) => string,
+): Candidate[] {
+  const brandWords = getComparedWords(bottle.brand);
+  const factWords = [bottle.name, bottle.category, ...bottle.labelPhrases].flatMap(
+    getComparedWords,
+  );
+  // "Casamigas" is respelled to its brand, which alone means only the flagship.
+  const nicknames = bottle.nicknames
+    .map(spellBrand)
+    .filter((nickname) => nickname !== bottle.brand);
+  return [spellBrand(bottle.name), ...nicknames].map((name) => ({
     bottle,
     words: getComparedWords(name),
-    brandWords: getComparedWords(bottle.brand),
-    factWords: [bottle.name, bottle.category, ...bottle.labelPhrases].flatMap(getComparedWords),
-  };
+    brandWords,
+    factWords,
+  }));
 }
 
 function computeProofDifference(listed: ListedBottle, bottle: BundledProduct): number | undefined {
   if (listed.proof === null || bottle.proof === null) return undefined;
-  // Some rows have the ABV in the proof column.
-  return listed.proof * 2 === bottle.proof ? 0 : Math.abs(listed.proof - bottle.proof);
+  // Some rows have the ABV in the proof column. For a cocktail, half the proof is as plausible.
+  const isAbv =
+    bottle.proof >= MIN_SPIRIT_PROOF &&
+    Math.abs(listed.proof * 2 - bottle.proof) <= EQUAL_PROOF_TOLERANCE;
+  return isAbv ? 0 : Math.abs(listed.proof - bottle.proof);
 }
 
 /** Lists keep the single-digit ages that many bourbon and rye labels have dropped. */
@@ -74,10 +89,12 @@ export function compareNames(
   const hasEqualProof = proofDifference !== undefined && proofDifference <= EQUAL_PROOF_TOLERANCE;
   const meansFlagship =
     listed.brand === bottle.brand &&
+    !extraWords.some(isReleaseYear) &&
     (hasEqualProof || removeOmissibleWords(extraWords).every(isProof));
   // A brand alone means its flagship. A longer name may leave out the age and the category.
   const isImplied = (word: string): boolean => {
     if (brandWords.includes(word)) return isInitial(word);
+    if (hasEqualProof && isProof(word)) return true;
     if (sharedWords.length === 0) return bottle.isFlagship && meansFlagship;
     return (isNumber(word) && !isReleaseYear(word)) || word === listed.category;
   };
@@ -85,7 +102,7 @@ export function compareNames(
   const isUnstatedClass = (word: string): boolean =>
     bottle.category === "tequila" &&
     sharedWords.length > 0 &&
-    (TEQUILA_CLASS_WORDS.includes(word) || word === "gold") &&
+    TEQUILA_CLASS_WORDS.includes(word) &&
     !TEQUILA_CLASS_WORDS.some((classWord) => factWords.includes(classWord));
   const isFact = (word: string): boolean =>
     factWords.includes(word) ||

@@ -8,15 +8,15 @@ const MIN_MISSPELLED_WORD_LENGTH = 5;
 const OMISSIBLE_WORDS = new Set(
   getIdentityWords(`
     original classic premium label edition series finish finished blended blend handmade imported
-    organic london dry distillery distilling distilled distillers company spirits grande amber
+    organic london dry distillery distilling distilled company spirits grande amber
     infused natural joven artesanal traditional liquor liquore herbal aperitif cocktail
     release malt twist tw junior colonel flask square ceramic di del la le
-    us american canadian japanese tennessee texas french swedish polish italian mexican english
+    strait amer us american canadian japanese tennessee texas french swedish polish italian mexican english
     british scottish welsh indian danish german greek russian dutch dominican vi islay highland speyside
   `),
 );
 const OMISSIBLE_PHRASE_PATTERN =
-  /\b(single malt|sm|(100 )?agave|cask(?= finish|$)|gluten free|sour mash|a)\b/g;
+  /\b(single malt|sm|(100 )?agave|cask(?= finish|$)|gluten free|sour mash|distiller(?! edition)|a)\b/g;
 
 const SYNONYMS: [RegExp, string][] = [
   [/\b(silver|plata|white)\b/g, "blanco"],
@@ -44,7 +44,9 @@ export function removeOmissibleWords(words: string[]): string[] {
 function isSameWord(first: string, second: string): boolean {
   if (first === second) return true;
   const isLongEnough = Math.min(first.length, second.length) >= MIN_MISSPELLED_WORD_LENGTH;
-  return isLongEnough && first[0] === second[0] && isTypoOf(first, second);
+  // "Rosado" is only two edits from "Reposado".
+  const hasSimilarLength = Math.abs(first.length - second.length) <= 1;
+  return isLongEnough && hasSimilarLength && first[0] === second[0] && isTypoOf(first, second);
 }
 
 /** Removes one occurrence per word, so that "Double Double Oaked" differs from "Double Oaked". */

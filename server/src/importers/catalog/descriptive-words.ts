@@ -1,6 +1,6 @@
 import { rollup } from "d3-array";
 import type { Product } from "../../catalog/product-identity";
-import { SPIRIT_WORDS } from "../../catalog/vocabulary";
+import { COMMON_WORDS, SPIRIT_WORDS } from "../../catalog/vocabulary";
 import { getComparedWords } from "./compared-words";
 
 const MIN_BRAND_COUNT = 4;
@@ -16,5 +16,5 @@ export function findDescriptiveWords(products: Product[]): ReadonlySet<string> {
     (use) => use.word,
   );
   const sharedEntries = [...brandCounts].filter(([, count]) => count >= MIN_BRAND_COUNT);
-  return new Set([...SPIRIT_WORDS, ...sharedEntries.map(([word]) => word)]);
+  return new Set([...SPIRIT_WORDS, ...COMMON_WORDS, ...sharedEntries.map(([word]) => word)]);
 }

@@ -3,7 +3,7 @@ import { WHISKEY_CATEGORIES, type BottleCategory } from "../../catalog/categorie
 import type { BundledProduct } from "../../catalog/bundled-catalog";
 import type { ProductFacts } from "../../catalog/insert-bottles";
 import { getFullName } from "../../catalog/product-identity";
-import { createCandidate } from "./compare-names";
+import { listCandidates } from "./compare-names";
 import { findDescriptiveWords } from "./descriptive-words";
 import { createBrandInferrer } from "./infer-brand";
 import { createBrandFinder } from "./known-brands";
@@ -44,11 +44,9 @@ export function identifyProducts(
     spelledBottles.map(({ name }) => name),
     descriptiveWords,
   );
-  // Nicknames are respelled like listed names, so that "Plantation Pineapple" stays equal to itself.
+  // The brand in a nickname is respelled like the one in a listed name.
   const candidates = bundledBottles.flatMap((bottle) =>
-    [bottle.name, ...bottle.nicknames].map((name) =>
-      createCandidate(bottle, findKnownBrand(name)?.name ?? name),
-    ),
+    listCandidates(bottle, (name) => findKnownBrand(name)?.name ?? name),
   );
   const findBundledProduct = createBundledMatcher(candidates, descriptiveWords);
 

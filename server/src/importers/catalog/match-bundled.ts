@@ -16,26 +16,22 @@ function listContestedWords(
     .flatMap((other) => other.sharedWords);
 }
 
-function filterByMinimum(
-  matches: Comparison[],
-  countWords: (match: Comparison) => number,
-): Comparison[] {
-  const minCount = min(matches, countWords);
-  return matches.filter((match) => countWords(match) === minCount);
-}
+/** Lower is closer. Each criterion breaks the ties of the one before. */
+const RANKING_CRITERIA: ((match: Comparison) => number)[] = [
+  // "Evan Williams 1783" is not the flagship, though that has the year on its label too.
+  ({ sharedWords }) => (sharedWords.length > 0 ? 0 : 1),
+  // A name that shortens several names is no closer to the shortest of them.
+  ({ extraWords, missingWords }) => extraWords.length + Math.sign(missingWords.length),
+  ({ hasEqualProof, proofDifference = 0 }) => (hasEqualProof ? 0 : proofDifference),
+  ({ missingWords, differentWords }) => (missingWords.length > 0 ? 0 : differentWords.length),
+];
 
 /** The closest match. Of equally close ones the flagship, and otherwise none. */
 function chooseBottle(matches: Comparison[]): BundledProduct | undefined {
-  // "Evan Williams 1783" is not the flagship, though that has the year on its label too.
-  const namedMatches = matches.filter((match) => match.sharedWords.length > 0);
-  const closeMatches = filterByMinimum(
-    namedMatches.length > 0 ? namedMatches : matches,
-    ({ extraWords, missingWords }) => extraWords.length + Math.sign(missingWords.length),
-  );
-  // A name that shortens several names is not closer to the shortest of them.
-  const closestMatches = filterByMinimum(closeMatches, ({ missingWords, differentWords }) =>
-    missingWords.length > 0 ? 0 : differentWords.length,
-  );
+  const closestMatches = RANKING_CRITERIA.reduce((tiedMatches, computeRank) => {
+    const minRank = min(tiedMatches, computeRank);
+    return tiedMatches.filter((match) => computeRank(match) === minRank);
+  }, matches);
   const bottles = [...new Set(closestMatches.map((match) => match.bottle))];
   return bottles.length === 1 ? bottles[0] : bottles.find((bottle) => bottle.isFlagship);
 }

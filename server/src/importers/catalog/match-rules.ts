@@ -16,9 +16,11 @@ const GRADE_WORDS = createWordSet(`
   vintage fine limited
 `);
 const BARREL_WORDS = createWordSet("single barrel strength");
-const CASK_WORDS = createWordSet("cask finish finished");
+const FINISH_WORDS = createWordSet("cask finish finished smoked");
 /** One bundled product stands for all releases of a series. */
 const SERIES_NAME_PATTERN = / (Collection|Series)$/;
+const OTHER_WHISKEY_PATTERN =
+  /^(?!.*bourbon).*(single malt|spirit blend|(american|blended|malt) whisk)/i;
 
 interface MatchContext {
   /** The words that several brands use to name a variant. */
@@ -36,23 +38,29 @@ function sharesNameOrAge({ sharedWords }: Comparison, context: MatchContext): bo
   return sharedWords.some((word) => isNumber(word) || isProperName(word, context));
 }
 
-function hasCompatibleType(
+/** Lists file ryes as bourbons, and disagree on the type of a flavored product. */
+function canIgnoreType(
   listed: ListedBottle,
   comparison: Comparison,
   context: MatchContext,
 ): boolean {
-  const { bottle, sharedWords } = comparison;
-  // Lists file ryes as bourbons, and disagree on the type of a flavored product.
+  const { bottle, sharedWords, hasEqualProof } = comparison;
   const isIdentified =
     sharedWords.length > 2 ||
     sharedWords.some((word) => bottle.category === "other" || isProperName(word, context));
+  // A flavored or blended whiskey has the category "other", and its name may state no type.
+  const mayBeWhiskey = bottle.category === "other" && getSpiritWords(bottle.name).length === 0;
+  const isTypeUnstated = getSpiritWords(listed.name).every(
+    (word) => word === "whiskey" || (word === "bourbon" && mayBeWhiskey),
+  );
+  return isIdentified && (hasEqualProof || isTypeUnstated);
+}
+
+function hasCompatibleType(listed: ListedBottle, { bottle, sharedWords }: Comparison): boolean {
+  if (bottle.category === "bourbon" && OTHER_WHISKEY_PATTERN.test(listed.name)) return false;
+  if (sharedWords.includes(bottle.category)) return true;
   const listedWords = getSpiritWords(listed.name);
   const bottleWords = getSpiritWords(bottle.name);
-  const isTypeUnstated =
-    listedWords.every((word) => word === "whiskey") ||
-    (bottle.category === "other" && bottleWords.length === 0);
-  if (isIdentified && (comparison.hasEqualProof || isTypeUnstated)) return true;
-  if (sharedWords.includes(bottle.category)) return true;
   const knownWords = [...bottleWords, bottle.category];
   if (listedWords.some((word) => word !== "whiskey" && knownWords.includes(word))) return true;
   if (BOTTLE_CATEGORIES.some((category) => listedWords.includes(category))) return false;
@@ -78,20 +86,22 @@ function canIgnoreMissingWords(comparison: Comparison, context: MatchContext): b
 /** True for "12 Year Special Reserve" and "Mango Fusion"; false for "12 Year Jamaican Cask". */
 function canIgnoreExtraWords(comparison: Comparison, context: MatchContext): boolean {
   const { bottle, differentWords, extraWords, missingWords, sharedWords } = comparison;
+  const { hasEqualProof, proofDifference } = comparison;
   if (extraWords.length === 0) return true;
   if (SERIES_NAME_PATTERN.test(bottle.name)) return missingWords.length === 0;
   const isIdentified = sharesNameOrAge(comparison, context);
   const variantWords = extraWords.filter((word) => !(isIdentified && GRADE_WORDS.has(word)));
   if (variantWords.length === 0) return missingWords.length === 0;
   const namesVariant =
-    differentWords.some((word) => CASK_WORDS.has(word)) ||
+    differentWords.some((word) => FINISH_WORDS.has(word)) ||
     variantWords.some(
       (word) => !isProperName(word, context) || context.contestedWords.includes(word),
     );
-  if (namesVariant || !comparison.hasEqualProof) return false;
-  if (missingWords.some((word) => !GRADE_WORDS.has(word))) return false;
-  const isSpecific = sharedWords.some((word) => word !== bottle.category);
-  return isIdentified || (isSpecific && variantWords.length === 1);
+  if (namesVariant || missingWords.some((word) => !GRADE_WORDS.has(word))) return false;
+  if (isIdentified) return hasEqualProof || proofDifference === undefined;
+  // Several extra words name another product, unless they name a commemorative edition.
+  const isShortAddition = variantWords.length === 1 || differentWords.includes("edition");
+  return hasEqualProof && isShortAddition && sharedWords.some((word) => word !== bottle.category);
 }
 
 /** Whether the listed name can mean the compared bottle. */
@@ -115,5 +125,6 @@ export function isMatch(
     isRelated &&
     canIgnoreMissingWords(comparison, context) &&
     canIgnoreExtraWords(comparison, context);
-  return (hasSameWords || hasSimilarWords) && hasCompatibleType(listed, comparison, context);
+  if (!hasSameWords && !hasSimilarWords) return false;
+  return hasCompatibleType(listed, comparison) || canIgnoreType(listed, comparison, context);
 }

@@ -35,7 +35,8 @@ export interface ListedBottle {
   upc: string;
 }
 
-type PriceListRow = SourceRow<keyof typeof COLUMN_NAMES>;
+type PriceListField = keyof typeof COLUMN_NAMES;
+type PriceListRow = SourceRow<PriceListField>;
 
 /** A bare number is in milliliters, or in liters if no bottle is that small. NaN if unreadable. */
 function parseSize(text: string): number {
@@ -96,7 +97,13 @@ function convertRow(row: PriceListRow): ListedBottle | Omission {
 }
 
 export function parsePriceList(text: string, mapping: ColumnMapping): (ListedBottle | Omission)[] {
-  return parseCsv(text, { columnNames: COLUMN_NAMES, requiredFieldSets: [["name"]] }, mapping).map(
-    convertRow,
-  );
+  // A store list has a name column too, and imported bottles cannot be removed.
+  const requiredFieldSets: PriceListField[][] = mapping.name
+    ? [["name"]]
+    : [
+        ["name", "size"],
+        ["name", "proof"],
+        ["name", "upc"],
+      ];
+  return parseCsv(text, { columnNames: COLUMN_NAMES, requiredFieldSets }, mapping).map(convertRow);
 }

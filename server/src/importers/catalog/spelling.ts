@@ -7,7 +7,6 @@ import { convertToTitleCase } from "../title-case";
 const LITERAL_WORD_PATTERN = /^(whisky|jr|co|number|bottle|barrels|saint|years)$/;
 /** Abbreviations and typos that are unambiguous in a price list, but not in a query or on a label. */
 const LIST_SPELLINGS = createSpellingMap({
-  american: "amer",
   anniversary: "aniv aniversary",
   cabernet: "cab",
   collection: "coll",
@@ -22,7 +21,8 @@ const LIST_SPELLINGS = createSpellingMap({
   release: "rel",
   silver: "sliver",
   single: "sng",
-  straight: "str strait striaght",
+  straight: "str striaght",
+  strawberry: "strwb strwbry",
   whiskey: "why wky whk whky",
 });
 const MIN_RESPELLED_WORD_LENGTH = 4;
