@@ -7,8 +7,8 @@ import type { Database } from "./connect";
 const WRITE_LOCK_KEY = 0;
 
 /**
- * Every transaction holds this lock. Merges and account deletions rewrite rows of any bottle,
- * sighting and user, so they hold it exclusively.
+ * Every transaction holds this lock. Merges, account deletions and store imports rewrite rows
+ * of any bottle, sighting or user, so they hold it exclusively.
  */
 export async function acquireWriteLock(
   transaction: Database,
