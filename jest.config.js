@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 function createProject(platform) {
   return {
     displayName: platform,
@@ -18,4 +20,6 @@ module.exports = {
   projects: [createProject("ios"), createProject("android")],
   // With a cold cache, the first test of a file transforms every route.
   testTimeout: 120_000,
+  // The default leaves one of two cores idle.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
 };
