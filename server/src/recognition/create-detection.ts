@@ -7,15 +7,24 @@ import { parseProof } from "./matching/parse-attributes";
 import type { Product } from "./matching/product";
 import { formatLabelText } from "./matching/label-text";
 
-const BOX_PADDING_RATIO = 0.15;
+const BOX_PADDING_RATIO = 0.12;
 
 /** One bottle or tag in the photo. */
 export interface Facing {
-  /** The lines that the detection's box frames. */
+  /** The lines that print its name. */
   lines: MatchedLine[];
   /** Null for a legible label that is not in the catalog. */
   match: LabelMatch | null;
   priceCents: number | null;
+}
+
+/** The label's other print, such as "Bourbon Whiskey" under the name. */
+function listAdjacentLines(nameLines: MatchedLine[], labelLines: MatchedLine[]): MatchedLine[] {
+  const { left, top, right, bottom } = getBoundingBox(nameLines);
+  const width = right - left;
+  return labelLines.filter(
+    ({ y, length }) => y > top - width / 2 && y < bottom + width && length < 2 * width,
+  );
 }
 
 function frameRegions(regions: TextRegion[], image: ImageSize): Detection["box"] {
@@ -51,7 +60,7 @@ export function createDetection({ lines, match, priceCents }: Facing, image: Ima
     brand: match?.product.defaultBottle.brand ?? null,
     proof: match ? match.evidence.proof : parseProof(lines.map((line) => line.text).join("\n")),
     priceCents,
-    box: frameRegions(lines, image),
+    box: frameRegions([...lines, ...listAdjacentLines(lines, match?.lines ?? [])], image),
     confidence: match?.confidence ?? 0,
     candidateIds: listCandidateIds(match),
   };

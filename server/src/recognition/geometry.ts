@@ -42,6 +42,13 @@ export function containsPoint(region: TextRegion, point: Point): boolean {
   return Math.abs(x) <= region.length / 2 && Math.abs(y) <= region.height / 2;
 }
 
+/** Whether `part` lies on the center line of `region`, and not merely in its margin. */
+export function containsRegion(region: TextRegion, part: TextRegion): boolean {
+  return (
+    containsPoint(region, part) && Math.abs(toRegionCoordinates(region, part).y) <= part.height / 2
+  );
+}
+
 function getRegionBox({ x, y, angle, length, height }: TextRegion): Box {
   const [cos, sin] = [Math.abs(Math.cos(angle)), Math.abs(Math.sin(angle))];
   const center = { left: x, top: y, right: x, bottom: y };

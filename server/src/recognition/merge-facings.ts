@@ -1,4 +1,4 @@
-import { sort } from "d3-array";
+import { max, sort } from "d3-array";
 import { distance } from "fastest-levenshtein";
 import { listCandidateIds, type Facing } from "./create-detection";
 import { formatLabelText } from "./matching/label-text";
@@ -24,13 +24,21 @@ function isFacingOf(facing: Facing, kept: Facing): boolean {
   return isBrandOnly || listCandidateIds(facing.match)[0] === listCandidateIds(kept.match)[0];
 }
 
-/** Keeps the most confident facing of each bottle, with the first price that a facing has. */
+function getTextSize({ lines }: Facing): number {
+  return max(lines, (line) => line.length * line.height) ?? 0;
+}
+
+/** Gives each bottle its most confident match, its first price and its largest label. */
 export function mergeFacings(facings: Facing[]): Facing[] {
   const keptFacings: Facing[] = [];
   for (const facing of sort(facings, ({ match }) => -(match?.confidence ?? 0))) {
     const kept = keptFacings.find((candidate) => isFacingOf(facing, candidate));
-    if (!kept) keptFacings.push({ ...facing });
-    else if (facing.match || !kept.match) kept.priceCents ??= facing.priceCents;
+    if (!kept) {
+      keptFacings.push({ ...facing });
+    } else if (facing.match?.product === kept.match?.product) {
+      kept.priceCents ??= facing.priceCents;
+      if (getTextSize(facing) > getTextSize(kept)) kept.lines = facing.lines;
+    }
   }
   const matchedCount = keptFacings.filter((facing) => facing.match).length;
   return keptFacings.slice(0, matchedCount + MAX_UNKNOWN_LABEL_COUNT);

@@ -34,6 +34,7 @@ export async function readBarcodeLines({ data, width, height }: RgbImage): Promi
       curvature: 0,
       text: code,
       confidence: 1,
+      hasRaisedCents: false,
       probabilityByWord: new Map([[code, 1]]),
     };
   });

@@ -4,12 +4,12 @@ import { matchSingleLabel } from "./interpret-single";
 import type { MatchedLine } from "./matching/find-words";
 import { readLines, type PhotoContext, type ReadingPass } from "./read-lines";
 
-const CERTAIN_CATALOG_SHARE = 0.92;
+const CERTAIN_CATALOG_SHARE = 0.88;
 
-const SHELF_OVERVIEW = { maxPixelCount: 400_000, maxFrameCount: 400 };
-const SHELF_DETAIL = { minPixelCount: 1_000_000, maxPixelCount: 3_500_000, maxFrameCount: 4000 };
+const SHELF_OVERVIEW = { maxPixelCount: 300_000, maxFrameCount: 300 };
+const SHELF_DETAIL = { minPixelCount: 800_000, maxPixelCount: 3_400_000, maxFrameCount: 4000 };
 /** The detail pass enlarges a shelf until its larger text is this tall. */
-const DETAIL_TEXT_HEIGHT_PIXELS = 42;
+const DETAIL_TEXT_HEIGHT_PIXELS = 44;
 /** With fewer lines, the labels were too small for the overview and it saw only signs. */
 const MIN_OVERVIEW_LINE_COUNT = 8;
 
@@ -20,7 +20,7 @@ export async function readSinglePhoto(context: PhotoContext): Promise<MatchedLin
   const centerArea = padBox(wholeArea, -0.2 * image.width, -0.1 * image.height);
   const passes: ReadingPass[] = [
     { area: wholeArea, maxPixelCount: 250_000, maxFrameCount: 400 },
-    { area: centerArea, maxPixelCount: 600_000, maxFrameCount: 250 },
+    { area: centerArea, maxPixelCount: 520_000, maxFrameCount: 250 },
     { area: wholeArea, maxPixelCount: 60_000, maxFrameCount: 80 },
   ];
   let lines: MatchedLine[] = [];

@@ -17,3 +17,9 @@ test.each([
 test("keeps the more complete of two readings of one line", () => {
   expect(removeRereadLines([createLine("WELL", { x: 480 }), anchor])).toEqual([anchor]);
 });
+
+test("keeps a small line that lies in the margin of a tall one", () => {
+  const lines = [anchor, createLine("12", { y: 518, height: 12 })];
+
+  expect(removeRereadLines(lines)).toEqual(lines);
+});

@@ -8,7 +8,7 @@ const MIN_SYMBOL_PROBABILITY = 0.001;
 /** For a term that starts or ends in the middle of a word. */
 const MID_WORD_PENALTY = 2.5;
 /** For a term that continues past the line's end: around the bottle, or behind its neighbor. */
-const TRUNCATION_PENALTY = 1.5;
+const TRUNCATION_PENALTY = 1;
 const TRUNCATED_CHARACTER_PENALTY = 0.6;
 
 export interface FrameScores {

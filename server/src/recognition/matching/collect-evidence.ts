@@ -6,7 +6,7 @@ import { parseAge, parseProof } from "./parse-attributes";
 
 /** The log likelihood ratio of a certain word of rarity 1 in the label's largest type. */
 const WORD_SCORE = 6;
-const HEIGHT_EXPONENT = 0.25;
+const HEIGHT_EXPONENT = 0.18;
 const PROBABILITY_EXPONENT = 0.6;
 const MIN_LEGIBLE_CONFIDENCE = 0.8;
 /** With this many legible characters, a word of the name that was not read is probably absent. */

@@ -6,7 +6,8 @@ import { groupLabelLines } from "./group-lines";
 import { isTitleLine } from "./label-text";
 import { matchLabel, type LabelMatch } from "./match-label";
 
-export const MIN_LABEL_SCORE = 1;
+/** Trades the recall of brands on a shelf against their precision. */
+export const MIN_LABEL_SCORE = 0.8;
 
 /** Tries a label around every line and takes the best first, so no line names two bottles. */
 export function findLabels(index: CatalogIndex, lines: MatchedLine[]): LabelMatch[] {

@@ -15,8 +15,8 @@ const MIN_TERM_SCORE = -4;
 const MIN_VISIBLE_WORD_SCORE = -1;
 const MIN_WORD_PROBABILITY = 0.03;
 /** In "Crafted from four select bourbons", "select" says little about the product's name. */
-const SENTENCE_WORD_WEIGHT = 0.4;
-const MIN_SENTENCE_LENGTH = 20;
+const SENTENCE_WORD_WEIGHT = 0.2;
+const MIN_SENTENCE_LENGTH = 18;
 /** Excludes prices, dates, percentages and sizes. */
 const PLAIN_NUMBER_PATTERN = /(?<![\d,$/-]|\d\.)[1-9]\d{0,3}(?![\d%/-]|[.,]\d| ?[mc]l)/gi;
 
@@ -24,6 +24,7 @@ const PLAIN_NUMBER_PATTERN = /(?<![\d,$/-]|\d\.)[1-9]\d{0,3}(?![\d%/-]|[.,]\d| ?
 export interface MatchedLine extends TextRegion {
   text: string;
   confidence: number;
+  hasRaisedCents: boolean;
   /** Also holds adjacent words, as in "single barrel". */
   probabilityByWord: Map<string, number>;
 }
@@ -84,7 +85,7 @@ function findTermMatches(index: TermIndex, frameScores: FrameScores, text: strin
 }
 
 export function findWords(index: TermIndex, line: TextLine): MatchedLine {
-  const text = correctDigits(line.hasRaisedCents ? line.text.replace(/\d\d$/, ".$&") : line.text);
+  const text = correctDigits(line.text);
   const frameScores = scoreFrames(line);
   const scoreText = (termText: string): number => alignTerm(frameScores, termText).score;
   const matches = findTermMatches(index, frameScores, text);

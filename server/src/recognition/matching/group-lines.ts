@@ -1,4 +1,4 @@
-import { containsPoint, isVertical } from "../geometry";
+import { containsRegion, isVertical } from "../geometry";
 import type { MatchedLine } from "./find-words";
 
 /** A label is at least this many text heights wide, however short its brand name. */
@@ -26,6 +26,6 @@ function getQuality({ text, confidence }: MatchedLine): number {
 export function removeRereadLines(lines: MatchedLine[]): MatchedLine[] {
   return lines.filter(
     (line) =>
-      !lines.some((other) => getQuality(other) > getQuality(line) && containsPoint(other, line)),
+      !lines.some((other) => getQuality(other) > getQuality(line) && containsRegion(other, line)),
   );
 }

@@ -10,7 +10,7 @@ const FLAGSHIP_SCORE = 1.5;
 const UNBUNDLED_SCORE = -2;
 /** A brand with more products fills more of a shelf. */
 const BRAND_SIZE_WEIGHT = 0.5;
-const MAX_BRAND_WORDS_SCORE = 8;
+const MAX_BRAND_WORDS_SCORE = 7;
 const WHOLE_BRAND_SCORE = 4;
 /** For a brand such as "Legacy", which other brands use as a word of their names. */
 const ORDINARY_WORD_BRAND_WEIGHT = 0.5;
@@ -29,7 +29,7 @@ const UNLISTED_RELEASE_SCORE = -2;
 const UNEXPLAINED_WORD_WEIGHT = 0.75;
 const MAX_UNEXPLAINED_WORD_COUNT = 3;
 const READ_EXPRESSION_SCORE = -1;
-const UNREAD_EXPRESSION_SCORE = 3;
+const UNREAD_EXPRESSION_SCORE = 4;
 
 function getProbability(evidence: LabelEvidence, word: string): number {
   return evidence.words.get(word)?.probability ?? 0;
@@ -155,6 +155,15 @@ export function scoreProduct(
   );
 }
 
+/** The phrases that no sibling prints, which identify the product as its expression does. */
+function listOwnPhrases(index: CatalogIndex, product: Product): string[][] {
+  const siblings = index.productsByBrand.get(product.brandKey) ?? [];
+  const isOwnWord = (word: string): boolean =>
+    !BOILERPLATE_WORDS.has(word) &&
+    siblings.every((sibling) => sibling === product || !sibling.allWords.includes(word));
+  return product.phrases.map((words) => words.filter(isOwnWord));
+}
+
 /** The log odds that the label is not `product` but a sibling that the catalog lacks. */
 export function scoreUnlistedRelease(
   index: CatalogIndex,
@@ -165,7 +174,12 @@ export function scoreUnlistedRelease(
     .filter(([word]) => index.variantWords.has(word) && !product.allWords.includes(word))
     .map(([, { score, prominence }]) => score * prominence);
   const hasExpression = product.expressionWords.some((word) => !BOILERPLATE_WORDS.has(word));
-  const unreadShare = hasExpression ? 1 - getExpressionCoverage(evidence, product) : 0;
+  const phraseCoverages = listOwnPhrases(index, product).map((words) =>
+    getCoverage(evidence, words),
+  );
+  const unreadShare = hasExpression
+    ? 1 - Math.max(getExpressionCoverage(evidence, product), ...phraseCoverages)
+    : 0;
   return (
     UNLISTED_RELEASE_SCORE +
     UNEXPLAINED_WORD_WEIGHT * sum(sort(unexplainedScores).slice(-MAX_UNEXPLAINED_WORD_COUNT)) +

@@ -11,7 +11,7 @@ const FLAGSHIP_FREQUENCY = 3;
 const UNBUNDLED_FREQUENCY = 0.1;
 
 /** A word, or adjacent words, that a label can print. */
-export interface Term {
+interface Term {
   /** The words without spaces, because OCR drops about a quarter of them. */
   text: string;
   words: string[];
@@ -55,6 +55,8 @@ function listTerms(products: Product[]): Iterable<Term> {
 export function buildTermIndex(products: Product[]): TermIndex {
   const index: TermIndex = new Map();
   for (const term of listTerms(products)) {
+    // Short numbers are only ever matched exactly.
+    if (/^\d{1,3}$/.test(term.text)) continue;
     for (const trigram of new Set(listTrigrams(term.text))) {
       const terms = index.get(trigram) ?? [];
       terms.push(term);

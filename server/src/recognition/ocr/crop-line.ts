@@ -16,19 +16,31 @@ export function getFrameCount({ length, height }: TextRegion): number {
   return Math.min(MAX_FRAME_COUNT, Math.max(MIN_FRAME_COUNT, frameCount));
 }
 
-function sampleBilinear(image: RgbImage, x: number, y: number, channel: number): number {
+/** Adds the image's color at (x, y), by bilinear interpolation, to one pixel of `planes`. */
+function addSample(
+  planes: Float32Array,
+  pixel: number,
+  image: RgbImage,
+  x: number,
+  y: number,
+): void {
   const { data, width, height } = image;
   const column = Math.min(Math.max(x - 0.5, 0), width - 1);
   const row = Math.min(Math.max(y - 0.5, 0), height - 1);
   const weightX = column - Math.floor(column);
   const weightY = row - Math.floor(row);
-  const upper = 3 * (Math.floor(row) * width + Math.floor(column)) + channel;
-  const lower = weightY > 0 ? upper + 3 * width : upper;
-  const step = weightX > 0 ? 3 : 0;
-  return (
-    (1 - weightY) * ((1 - weightX) * (data[upper] ?? 0) + weightX * (data[upper + step] ?? 0)) +
-    weightY * ((1 - weightX) * (data[lower] ?? 0) + weightX * (data[lower + step] ?? 0))
-  );
+  const stepX = weightX > 0 ? 3 : 0;
+  const stepY = weightY > 0 ? 3 * width : 0;
+  const blueIndex = 3 * (Math.floor(row) * width + Math.floor(column)) + 2;
+  const planeLength = planes.length / 3;
+  for (let plane = 0; plane < 3; plane++) {
+    const upper = blueIndex - plane;
+    const lower = upper + stepY;
+    const upperValue = (1 - weightX) * (data[upper] ?? 0) + weightX * (data[upper + stepX] ?? 0);
+    const lowerValue = (1 - weightX) * (data[lower] ?? 0) + weightX * (data[lower + stepX] ?? 0);
+    const index = plane * planeLength + pixel;
+    planes[index] = (planes[index] ?? 0) + (1 - weightY) * upperValue + weightY * lowerValue;
+  }
 }
 
 /** Straightens a region into the recognition model's input, with values from -1 to 1. */
@@ -39,7 +51,7 @@ export function cropLine(image: RgbImage, region: TextRegion): ModelInput {
   const samplesPerSide = Math.min(MAX_SAMPLES_PER_SIDE, Math.ceil(region.height / height / 1.5));
   const sampleWeight = 2 / 255 / samplesPerSide ** 2;
   const [cos, sin] = [Math.cos(region.angle), Math.sin(region.angle)];
-  const planes = new Float32Array(3 * width * height).fill(-1);
+  const planes = new Float32Array(3 * width * height);
 
   for (let column = 0; column < width * samplesPerSide; column++) {
     const distance = ((column + 0.5) / (width * samplesPerSide) - 0.5) * region.length;
@@ -51,17 +63,11 @@ export function cropLine(image: RgbImage, region: TextRegion): ModelInput {
     for (let row = 0; row < height * samplesPerSide; row++) {
       const depth = ((row + 0.5) / (height * samplesPerSide) - 0.5) * region.height;
       const pixel = Math.floor(row / samplesPerSide) * width + Math.floor(column / samplesPerSide);
-      for (let plane = 0; plane < 3; plane++) {
-        const index = plane * width * height + pixel;
-        const sample = sampleBilinear(
-          image,
-          centerX + depth * downX,
-          centerY + depth * downY,
-          2 - plane,
-        );
-        planes[index] = (planes[index] ?? 0) + sample * sampleWeight;
-      }
+      addSample(planes, pixel, image, centerX + depth * downX, centerY + depth * downY);
     }
+  }
+  for (let index = 0; index < planes.length; index++) {
+    planes[index] = (planes[index] ?? 0) * sampleWeight - 1;
   }
   return { planes, width, height };
 }

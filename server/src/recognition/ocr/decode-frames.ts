@@ -12,7 +12,7 @@ export interface DecodedText {
   symbolProbabilities: Float32Array;
 }
 
-export interface Alphabet {
+interface Alphabet {
   classCount: number;
   /** The model's classes that print as ASCII. Most of the others are Chinese. */
   classes: { classIndex: number; character: string; symbolIndex: number }[];

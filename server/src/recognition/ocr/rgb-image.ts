@@ -21,7 +21,11 @@ export function decodeImage(photo: Buffer, maxSidePixels: number): Promise<RgbIm
   return toRgbImage(
     sharp(photo)
       .autoOrient()
-      .resize(maxSidePixels, maxSidePixels, { fit: "inside", withoutEnlargement: true })
+      .resize(maxSidePixels, maxSidePixels, {
+        fit: "inside",
+        withoutEnlargement: true,
+        kernel: "cubic",
+      })
       .flatten({ background: "white" })
       .toColourspace("srgb"),
   );

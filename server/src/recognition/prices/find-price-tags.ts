@@ -5,6 +5,7 @@ import { removeRereadLines } from "../matching/group-lines";
 import { parsePrices } from "./parse-price";
 
 const MIN_PRICE_CONFIDENCE = 0.75;
+const MIN_CONFIDENCE_WITHOUT_POINT = 0.86;
 // A tag's extent around its largest price, in heights of that price.
 const TAG_EXTENT_ABOVE = 2.2;
 const TAG_EXTENT_BELOW = 1.5;
@@ -25,6 +26,14 @@ export interface PriceTag {
 interface PricedLine {
   line: MatchedLine;
   priceCents: number;
+}
+
+function isReliable({ text, confidence }: MatchedLine): boolean {
+  return confidence >= (text.includes(".") ? MIN_PRICE_CONFIDENCE : MIN_CONFIDENCE_WITHOUT_POINT);
+}
+
+function getPriceText({ text, hasRaisedCents }: MatchedLine): string {
+  return hasRaisedCents ? text.replace(/\d\d$/, ".$&") : text;
 }
 
 function isOnTag(priceLine: MatchedLine, line: MatchedLine): boolean {
@@ -79,9 +88,9 @@ function choosePrice(prices: PricedLine[]): number | null {
 
 export function findPriceTags(lines: MatchedLine[]): PriceTag[] {
   const prices = removeRereadLines(joinSplitCents(lines))
-    .filter((line) => line.confidence >= MIN_PRICE_CONFIDENCE && !isVertical(line))
+    .filter((line) => isReliable(line) && !isVertical(line))
     .filter((line) => !lines.some((caption) => isUnitPriceCaption(caption, line)))
-    .flatMap((line) => parsePrices(line.text).map((priceCents) => ({ line, priceCents })));
+    .flatMap((line) => parsePrices(getPriceText(line)).map((priceCents) => ({ line, priceCents })));
   const textLines = lines.filter(
     (line) => !prices.some((price) => containsPoint(price.line, line)),
   );
