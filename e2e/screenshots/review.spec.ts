@@ -1,3 +1,4 @@
+import { getPhotoUrl } from "../support/api-driver";
 import { findBottle } from "../support/catalog";
 import { moveNorth } from "../support/coordinates";
 import { expect, test } from "../support/fixtures";
@@ -70,15 +71,22 @@ test.describe("at a listed store", () => {
     await capture("review/unusual-price", { includeSmall: true });
   });
 
+  test("Review, bottle-limit", async ({ api, app, page, capture }) => {
+    await api.setRecognizer("eighteen");
+    await takePhoto(app, "shelf", getPhotoUrl("shelf", { bottleCount: "18" }));
+
+    await expect(page.getByText("Only 15 bottles per shelf photo")).toBeVisible();
+    await capture("review/bottle-limit", { includeSmall: true });
+  });
+
   for (const [scenario, name, expectedText] of [
-    ["eighteen", "bottle-limit", "Only 15 bottles per shelf photo"],
     ["unknown_label", "unknown-label", "Not in the catalog"],
     ["empty", "nothing-recognized", "No bottles recognized"],
     ["failure", "analysis-failed", "We couldn't read this photo"],
   ] as const) {
     test(`Review, ${name}`, async ({ api, app, page, capture }) => {
       await api.setRecognizer(scenario);
-      await takePhoto(app, scenario === "eighteen" ? "shelf" : "single");
+      await takePhoto(app, "single");
 
       await expect(page.getByText(expectedText)).toBeVisible();
       await capture(`review/${name}`, { includeSmall: true });

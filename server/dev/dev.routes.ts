@@ -3,16 +3,19 @@ import { z } from "zod";
 import { ApiError } from "../src/api-error";
 import type { Context } from "../src/context";
 import { createErrorHandler } from "../src/middleware/error.middleware";
+import { listCatalogBottles } from "../src/services/catalog-snapshot.service";
 import { describeDemo } from "./demo/seed-demo";
 import type { FakePushSender } from "./fake-push-sender";
 import { renderShelfPhoto, renderSinglePhoto } from "./render-photo";
-import { getShelfBottle, SAMPLE_SHELF } from "./sample-photos";
+import { getShelfBottle, listPricedBourbons, SAMPLE_SHELF } from "./sample-photos";
 import type { SmtpInbox } from "./smtp-inbox";
 import { SCENARIOS, type SwitchableRecognizer } from "./switchable-recognizer";
 import { signInTestUser, testLoginSchema } from "./test-logins";
 import { insertTestStore, testStoreSchema } from "./test-stores";
 
 const JPEG_HEADERS = { "Content-Type": "image/jpeg" };
+
+const bottleCountSchema = z.coerce.number().int().min(1).max(30).optional();
 
 interface StandIns {
   inbox: SmtpInbox;
@@ -58,7 +61,10 @@ export function createDevRoutes(
   });
 
   routes.get("/photos/shelf.jpg", async (c) => {
-    const bottles = await Promise.all(SAMPLE_SHELF.map((entry) => getShelfBottle(context, entry)));
+    const bottleCount = bottleCountSchema.parse(c.req.query("bottleCount"));
+    const bottles = bottleCount
+      ? listPricedBourbons(await listCatalogBottles(context), bottleCount)
+      : await Promise.all(SAMPLE_SHELF.map((entry) => getShelfBottle(context, entry)));
     return c.body(new Uint8Array(await renderShelfPhoto(bottles)), 200, JPEG_HEADERS);
   });
 

@@ -5,6 +5,7 @@ import type {
   PhotoMode,
 } from "../src/recognition/label-recognizer";
 import { getShelfBoxes } from "./render-photo";
+import { listPricedBourbons } from "./sample-photos";
 
 export const FAKE_SCENARIOS = ["fixed", "eighteen", "unknown_label", "empty", "failure"] as const;
 type FakeScenario = (typeof FAKE_SCENARIOS)[number];
@@ -66,12 +67,9 @@ export class FakeLabelRecognizer implements LabelRecognizer {
       case "fixed":
         return FIXED_READINGS;
       case "eighteen":
-        return this.bottles
-          .filter((bottle) => bottle.category === "bourbon")
-          .slice(0, OVER_LIMIT_DETECTION_COUNT)
-          .map((bottle, index) =>
-            createReading(bottle.name, 2999 + index * 200, 0.8 + index / 100),
-          );
+        return listPricedBourbons(this.bottles, OVER_LIMIT_DETECTION_COUNT).map((bottle, index) =>
+          createReading(bottle.name, bottle.priceCents, 0.8 + index / 100),
+        );
       case "unknown_label":
         return [
           {

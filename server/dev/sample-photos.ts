@@ -1,5 +1,6 @@
 import { ApiError } from "../src/api-error";
 import type { Context } from "../src/context";
+import type { CatalogBottle } from "../src/recognition/label-recognizer";
 import type { RenderedBottle } from "./render-photo";
 
 /** A catalog bottle's name and its price. */
@@ -11,6 +12,17 @@ export const SAMPLE_SHELF: ShelfEntry[] = [
   ["Weller Antique 107", 5999],
   ["Sazerac Rye", 3299],
 ];
+
+/** The first `bottleCount` bourbons of `catalog`, with rising prices. */
+export function listPricedBourbons(
+  catalog: CatalogBottle[],
+  bottleCount: number,
+): (CatalogBottle & { priceCents: number })[] {
+  return catalog
+    .filter((bottle) => bottle.category === "bourbon")
+    .slice(0, bottleCount)
+    .map((bottle, index) => ({ ...bottle, priceCents: 2999 + index * 200 }));
+}
 
 export async function getShelfBottle(
   { database }: Context,
