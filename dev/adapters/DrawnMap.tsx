@@ -67,7 +67,6 @@ export function DrawnMap(props: MapViewProps): ReactElement {
         <Marker key={pin.id} point={getViewPoint(pin)} zIndex={pin.id === selectedPinId ? 2 : 1}>
           <Pressable
             accessibilityLabel={pin.accessibilityLabel}
-            aria-selected={pin.id === selectedPinId}
             onPress={() => onPinPress?.(pin.id)}
             role="button"
           >

@@ -22,33 +22,31 @@ body > [style*="safe-area-inset-top"] {
   padding: var(--preview-inset-top) 0 var(--preview-inset-bottom) !important;
 }
 
-.preview-system-bars > * {
-  font: 15px var(--preview-bold-font);
+/* The blend makes the bars dark on a light screen and light on a dark one. */
+.preview-status-bar,
+.preview-home-indicator {
+  color: #e0e0e0;
+  mix-blend-mode: difference;
   pointer-events: none;
   position: fixed;
   z-index: 10002;
 }
 
-.preview-system-bars > div {
-  backdrop-filter: grayscale(1) invert(1) contrast(20) contrast(0.85);
+.preview-status-bar {
+  align-items: center;
+  display: flex;
+  font: 15px var(--preview-bold-font);
+  height: var(--preview-inset-top);
+  inset: 2px var(--preview-status-margin) auto;
+  justify-content: space-between;
 }
 
-.preview-clock,
-.preview-indicators {
-  height: 14px;
-  top: calc(var(--preview-inset-top) * 0.55 - 7px);
-  width: 53px;
-}
-
-.preview-clock {
-  left: var(--preview-status-margin);
-}
-
-.preview-indicators {
-  right: var(--preview-status-margin);
+.preview-status-bar::before {
+  content: "9:41";
 }
 
 .preview-home-indicator {
+  background: currentColor;
   border-radius: 3px;
   height: 5px;
   inset: auto 0 8px;
