@@ -89,7 +89,7 @@ test("a corrected price reaches the bottle's price range", async ({ api, app, pa
 
   await expect(page.getByText("$54.99")).toBeVisible();
   await page.getByRole("link", { name: bottle.name }).click();
-  await expect(page.getByRole("group", { name: "Median $55" })).toBeVisible();
+  await expect(page.getByText("Seen at $54.99")).toBeVisible();
 });
 
 test.describe("a withdrawn sighting", () => {

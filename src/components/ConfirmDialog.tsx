@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from "react";
 import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { radius, spacing } from "@/theme/tokens";
 import { Button } from "./Button";
@@ -33,6 +34,7 @@ export function ConfirmDialog({
   onDismiss,
 }: ConfirmDialogProps): ReactNode {
   const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
 
   // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
   useEffect(() => {
@@ -53,7 +55,10 @@ export function ConfirmDialog({
     >
       <ScrollView
         alwaysBounceVertical={false}
-        style={[styles.dialog, { backgroundColor: colors.surface }]}
+        style={[
+          styles.dialog,
+          { backgroundColor: colors.surface, marginBottom: spacing.xl + insets.bottom },
+        ]}
         contentContainerStyle={styles.content}
       >
         <Text variant="headlineSmall" role="heading">

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "@/theme/tokens";
+import { LIMITED_FONT_SCALE, spacing } from "@/theme/tokens";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
@@ -33,7 +33,7 @@ export function DetailHeader({
       />
       <View style={styles.title}>
         {title ? (
-          <Text variant="titleLarge" role="heading">
+          <Text variant="titleLarge" role="heading" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
             {title}
           </Text>
         ) : null}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsShort } from "@/hooks/use-is-short";
 import { brand, spacing } from "@/theme/tokens";
 import type { Tone } from "@/theme/tones";
 import { Button } from "./Button";
@@ -8,6 +9,10 @@ import type { IconName } from "./Icon";
 import { IconCircle } from "./IconCircle";
 import { Logo } from "./Logo";
 import { Text } from "./Text";
+
+const ICON_CIRCLE_SIZE = 88;
+const LOGO_CIRCLE_SIZE = 136;
+const LOGO_SIZE_RATIO = 0.7;
 
 interface EmptyStateProps {
   title: string;
@@ -28,14 +33,15 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactNode {
+  const logoCircleSize = useIsShort() ? ICON_CIRCLE_SIZE : LOGO_CIRCLE_SIZE;
   return (
     <View style={styles.container}>
-      <View style={[styles.illustration, icon && styles.icon]}>
+      <View style={styles.illustration}>
         {icon ? (
-          <IconCircle icon={icon} tone={tone} size={88} />
+          <IconCircle icon={icon} tone={tone} size={ICON_CIRCLE_SIZE} />
         ) : (
-          <Circle size={136} backgroundColor={brand.navy}>
-            <Logo size={96} />
+          <Circle size={logoCircleSize} backgroundColor={brand.navy}>
+            <Logo size={logoCircleSize * LOGO_SIZE_RATIO} />
           </Circle>
         )}
       </View>
@@ -52,9 +58,8 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm, padding: spacing.md },
+  container: { flexGrow: 1, justifyContent: "center", gap: spacing.sm, padding: spacing.md },
   illustration: { alignItems: "center", paddingBottom: spacing.sm },
-  icon: { paddingTop: spacing.xl },
   message: { alignSelf: "center", width: "100%", maxWidth: 300 },
   action: { marginTop: spacing.sm },
 });

@@ -100,6 +100,8 @@ export function PagedList<Row>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{
+        // Gives an empty or error state the space to center itself in.
+        flexGrow: items.length === 0 ? 1 : 0,
         paddingHorizontal: spacing.lg,
         paddingTop: spacing.xs,
         paddingBottom: bottomPadding,

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Notice } from "./Notice";
 
-/** A failed request whose earlier results are still on screen. */
+/** A failed request on a screen that still has other content. */
 export function RetryNotice({
   message,
   onRetry,

@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { useAppTheme } from "@/hooks/use-app-theme";
-import { fontFamily, radius, spacing } from "@/theme/tokens";
+import { fontFamily, LIMITED_FONT_SCALE, radius, spacing } from "@/theme/tokens";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 
@@ -33,6 +33,7 @@ export function SearchField({ trailing, ...inputProps }: SearchFieldProps): Reac
         autoCorrect={false}
         keyboardAppearance={dark ? "dark" : "light"}
         maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         placeholderTextColor={colors.onSurfaceVariant}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 import { useAppTheme } from "@/hooks/use-app-theme";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { MIN_TOUCH_TARGET, radius, spacing } from "@/theme/tokens";
 import type { SingleChoiceProps } from "./single-choice";
 import { Text } from "./Text";
@@ -13,6 +14,8 @@ export function SegmentedControl<Value>({
   onChange,
 }: SingleChoiceProps<Value>): ReactNode {
   const { colors } = useAppTheme();
+  // Segments are equal unless that would break a label.
+  const flexBasis = useIsNarrow() ? "auto" : 0;
   return (
     <View
       role="tablist"
@@ -30,8 +33,8 @@ export function SegmentedControl<Value>({
             borderless
             style={[
               styles.segment,
-              { borderColor: colors.surfaceVariant },
-              isSelected && { backgroundColor: colors.surface },
+              { flexBasis, borderColor: colors.surfaceVariant },
+              isSelected && { backgroundColor: colors.selectedSegment },
             ]}
           >
             <Text
@@ -49,9 +52,9 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: "row", borderRadius: radius.sheet },
+  track: { flexDirection: "row", flexWrap: "wrap", borderRadius: radius.sheet },
   segment: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: MIN_TOUCH_TARGET,
     justifyContent: "center",
     padding: spacing.xs,

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { spacing } from "@/theme/tokens";
+import { LIMITED_FONT_SCALE, spacing } from "@/theme/tokens";
 
 import { Text } from "./Text";
 
@@ -14,7 +14,7 @@ interface StepHeadingProps {
 export function StepHeading({ title, message }: StepHeadingProps): ReactElement {
   return (
     <View style={styles.heading}>
-      <Text variant="headlineLarge" role="heading">
+      <Text variant="headlineLarge" role="heading" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
         {title}
       </Text>
       <Text variant="bodyLarge" color="onSurfaceVariant">

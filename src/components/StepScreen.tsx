@@ -1,17 +1,28 @@
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { BackHandler, Platform } from "react-native";
 
+import { useIsShort } from "@/hooks/use-is-short";
+
 import { DetailHeader } from "./DetailHeader";
 import { Screen } from "./Screen";
 
 interface StepScreenProps {
   onBack: () => void;
+  /** Omitted on a short screen, where the keyboard would cover the form. */
+  illustration?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A set-up step. Steps have no navigation history, so Android's back button calls `onBack` too. */
-export function StepScreen({ onBack, footer, children }: StepScreenProps): ReactElement {
+export function StepScreen({
+  onBack,
+  illustration,
+  footer,
+  children,
+}: StepScreenProps): ReactElement {
+  const isShort = useIsShort();
+
   useEffect(() => {
     if (Platform.OS !== "android") return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
@@ -23,6 +34,7 @@ export function StepScreen({ onBack, footer, children }: StepScreenProps): React
 
   return (
     <Screen isScrollable hasBottomInset header={<DetailHeader onBack={onBack} />} footer={footer}>
+      {!isShort && illustration}
       {children}
     </Screen>
   );

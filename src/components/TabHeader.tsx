@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useMe } from "@/hooks/use-me";
-import { MIN_TOUCH_TARGET, PRESSED_OPACITY, spacing } from "@/theme/tokens";
+import { LIMITED_FONT_SCALE, MIN_TOUCH_TARGET, PRESSED_OPACITY, spacing } from "@/theme/tokens";
 import { Avatar } from "./Avatar";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -26,7 +26,12 @@ export function TabHeader({
   const subtitleLine = subtitle ? (
     <View style={styles.subtitle}>
       {subtitleIcon && <Icon name={subtitleIcon} size={14} color={subtitleColor} />}
-      <Text variant="bodySmall" color={subtitleColor} style={styles.subtitleText}>
+      <Text
+        variant="bodySmall"
+        color={subtitleColor}
+        style={styles.subtitleText}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+      >
         {subtitle}
       </Text>
       {onSubtitlePress && <Icon name="chevron-right" size={16} color={subtitleColor} />}
@@ -36,7 +41,7 @@ export function TabHeader({
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <Text variant="headlineLarge" role="heading" maxFontSizeMultiplier={1.4}>
+        <Text variant="headlineLarge" role="heading" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {title}
         </Text>
         {onSubtitlePress ? (

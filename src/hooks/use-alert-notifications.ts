@@ -56,7 +56,7 @@ function useNotificationTaps(): void {
   const openSighting = useEffectEvent((sightingId: string) => {
     // A push from Review would mount the tabs a second time above it. The queue keeps its draft.
     if (pathname.startsWith("/review/")) router.back();
-    router.push(`/(app)/(tabs)/(alerts)/sightings/${encodeURIComponent(sightingId)}`, {
+    router.push(`/(app)/(tabs)/(inbox)/sightings/${encodeURIComponent(sightingId)}`, {
       withAnchor: true,
     });
   });

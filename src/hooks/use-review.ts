@@ -29,9 +29,15 @@ export function useReviewPhoto(photoId: string): QueueItem | undefined {
   return photo ?? lastPhoto;
 }
 
+/** The store that the user chose for `photo`, or else the preselected one. */
+export function useStoreChoice({ draft, position }: QueueItem): StoreChoice | null {
+  const { storeChoice } = useMemo(() => parseDraft(draft), [draft]);
+  const store = findCurrentStore(getPageItems(useNearbyStores(position).data), position);
+  return storeChoice ?? (store && { kind: "listed", store });
+}
+
 interface ReviewDraft {
   items: ReviewItem[];
-  /** The user's choice, or else the preselected store. */
   storeChoice: StoreChoice | null;
   addBottle: (bottle: Bottle) => void;
   updateItem: (item: ReviewItem) => void;
@@ -51,8 +57,7 @@ export function useReviewDraft(photo: QueueItem): ReviewDraft {
   );
   const { items } = draft;
   const [removal, setRemoval] = useState<Removal | null>(null);
-  const nearbyStores = getPageItems(useNearbyStores(photo.position).data);
-  const store = findCurrentStore(nearbyStores, photo.position);
+  const storeChoice = useStoreChoice(photo);
 
   function updateDraft(changes: Partial<Draft>): void {
     saveDraft(photo.id, { ...draft, ...changes }).catch(crashReporter.recordError);
@@ -60,7 +65,7 @@ export function useReviewDraft(photo: QueueItem): ReviewDraft {
 
   return {
     items,
-    storeChoice: draft.storeChoice ?? (store && { kind: "listed", store }),
+    storeChoice,
     addBottle: (bottle) => {
       // Undoing the removal now could exceed the photo's limit.
       setRemoval(null);
@@ -76,7 +81,7 @@ export function useReviewDraft(photo: QueueItem): ReviewDraft {
       onUndo: () => updateDraft({ items: restoreItem(items, removal) }),
     },
     clearRemoval: () => setRemoval(null),
-    setStoreChoice: (storeChoice) => updateDraft({ storeChoice }),
+    setStoreChoice: (choice) => updateDraft({ storeChoice: choice }),
   };
 }
 

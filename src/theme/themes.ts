@@ -45,6 +45,7 @@ const lightColors = {
   staleContainer: "#ECEAE6",
   rare: "#7A2E6B",
   rareContainer: "#F6E3F1",
+  selectedSegment: "#FFFFFF",
 };
 
 const darkColors: typeof lightColors = {
@@ -90,6 +91,7 @@ const darkColors: typeof lightColors = {
   staleContainer: "#2B3340",
   rare: "#EDB0E0",
   rareContainer: "#43223E",
+  selectedSegment: "#4A5B76",
 };
 
 /** Paper tints raised surfaces purple by default; here every level has the same color. */

@@ -4,6 +4,9 @@ export const radius = { field: 12, card: 16, sheet: 28, full: 999 } as const;
 
 export const MIN_TOUCH_TARGET = 44;
 
+/** The font scale limit for text that is already large, is pinned to the screen or cannot wrap. */
+export const LIMITED_FONT_SCALE = 1.4;
+
 export const PRESSED_OPACITY = 0.6;
 
 export const MOTION_DURATION_MS = 220;

@@ -48,6 +48,14 @@ test("says when there are no prices", async () => {
   expect(screen.getByText("No shelf prices yet")).toBeOnTheScreen();
 });
 
+test("shows one price instead of a range when all reports agree", async () => {
+  await renderBottle({
+    priceRange: { minCents: 4499, medianCents: 4499, maxCents: 4499, reportCount: 2 },
+  });
+
+  expect(screen.getByText("Seen at $44.99")).toBeOnTheScreen();
+});
+
 test("Report starts with this bottle as the suggestion", async () => {
   const { getPathname } = await renderBottle();
 

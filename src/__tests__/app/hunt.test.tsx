@@ -73,6 +73,23 @@ describe("the list", () => {
       await screen.findByRole("button", { name: "Add Eagle Rare 10 Year to hunt" }),
     ).toBeOnTheScreen();
   });
+
+  test("keeps the other suggestions after one is added", async () => {
+    const item = createHuntItem();
+    const otherBottle = createBottle({ id: "other-bottle", name: "Sazerac Rye" });
+    fakeApi.respond("GET /hunt-suggestions", createPage([item.bottle, otherBottle]));
+    await renderHunt([]);
+    await screen.findByText("Sazerac Rye");
+    fakeApi.respond("POST /hunt-items", item);
+    fakeApi.respond("GET /hunt-items", createHuntItemPage([item]));
+
+    await pressButton("Add Eagle Rare 10 Year to hunt");
+    await screen.findByText("All 1");
+
+    expect(screen.getByRole("button", { name: /to hunt$/ })).toHaveAccessibleName(
+      "Add Sazerac Rye to hunt",
+    );
+  });
 });
 
 describe("query states", () => {

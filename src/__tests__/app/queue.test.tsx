@@ -43,6 +43,14 @@ test("shows an upload in progress", async () => {
   expect(screen.getByRole("progressbar", { name: "Upload" })).toBeOnTheScreen();
 });
 
+test("names the store in which a photo was taken", async () => {
+  await renderReportTab();
+
+  await openQueueWithPhoto();
+
+  expect(screen.getByText("Oak Street Spirits · just now")).toBeOnTheScreen();
+});
+
 test("Review opens the photo", async () => {
   await renderReportTab();
   await openQueueWithPhoto();

@@ -59,7 +59,7 @@ export default function HandleScreen(): ReactElement {
             onChangeText={field.handleChange}
             readOnly={creation.isPending}
             autoCapitalize="none"
-            autoComplete="username-new"
+            autoComplete="nickname"
             autoCorrect={false}
             returnKeyType="done"
           />

@@ -1,6 +1,6 @@
 import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
 import { useRef, type ReactElement } from "react";
-import { StyleSheet, View, type TextInput } from "react-native";
+import { Platform, StyleSheet, View, type TextInput } from "react-native";
 
 import { Button } from "@/components/Button";
 import { FieldMessage } from "@/components/FieldMessage";
@@ -58,7 +58,8 @@ export function BirthDateForm({
                     }}
                     onSubmitEditing={() => void form.handleSubmit()}
                     keyboardType="number-pad"
-                    autoComplete={`birthdate-${name}`}
+                    // These hints are not valid in HTML.
+                    autoComplete={Platform.OS === "web" ? undefined : `birthdate-${name}`}
                     selectTextOnFocus
                   />
                   {error?.field === name && <FieldOutline isFocused={false} hasError />}

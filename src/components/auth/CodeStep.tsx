@@ -10,6 +10,7 @@ import { Text } from "@/components/Text";
 import { useCountdown } from "@/hooks/use-countdown";
 import { useRequestCode, useVerifyCode } from "@/hooks/use-sign-in";
 import { hasErrorCode, isTransientError } from "@/lib/api/api-error";
+import { NO_BREAK_SPACE } from "@/lib/line-breaks";
 
 import { CODE_LENGTH, CodeField } from "./CodeField";
 
@@ -49,8 +50,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
   }
 
   return (
-    <StepScreen onBack={onBack}>
-      <IconCircle icon="email-fast-outline" size={64} />
+    <StepScreen onBack={onBack} illustration={<IconCircle icon="email-fast-outline" size={64} />}>
       <StepHeading
         title="Enter your code"
         message={
@@ -77,7 +77,9 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
           <Button
             variant="text"
             label={
-              remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : "Send a new code"
+              remainingSeconds > 0
+                ? `Send a new code in ${remainingSeconds}${NO_BREAK_SPACE}s`
+                : "Send a new code"
             }
             isDisabled={remainingSeconds > 0}
             isLoading={codeRequest.isPending}

@@ -40,10 +40,14 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
   });
 
   return (
-    <StepScreen onBack={() => updateSignUp({ birthDate: null, hasSessionExpired: false })}>
-      <Circle size={64} backgroundColor={brand.navy}>
-        <Logo size={46} />
-      </Circle>
+    <StepScreen
+      onBack={() => updateSignUp({ birthDate: null, hasSessionExpired: false })}
+      illustration={
+        <Circle size={64} backgroundColor={brand.navy}>
+          <Logo size={46} />
+        </Circle>
+      }
+    >
       <StepHeading
         title="Sign in"
         message="New or returning, we'll e-mail you a six-digit code. No password needed."

@@ -6,7 +6,7 @@ import { BottleIllustration } from "@/components/bottle/BottleIllustration";
 import { GradientBackground } from "@/components/GradientBackground";
 import { Logo } from "@/components/Logo";
 import { Text } from "@/components/Text";
-import { brand, radius, spacing } from "@/theme/tokens";
+import { brand, LIMITED_FONT_SCALE, radius, spacing } from "@/theme/tokens";
 
 const BOTTLES = [
   { brand: "L", category: "scotch", capColor: "#8A6A45", scale: 0.82 },
@@ -58,11 +58,17 @@ export function WelcomeHero(): ReactElement {
         <Text
           variant={isTall ? "displayMedium" : "headlineLarge"}
           role="heading"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           style={styles.name}
         >
           Bluetick
         </Text>
-        <Text variant="bodyLarge" align="center" style={styles.tagline}>
+        <Text
+          variant="bodyLarge"
+          align="center"
+          style={styles.tagline}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
           {"Real shelves, real prices.\nFind the bottle you're chasing."}
         </Text>
       </View>

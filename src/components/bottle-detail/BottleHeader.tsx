@@ -7,7 +7,7 @@ import { Text } from "@/components/Text";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import type { BottleDetail } from "@/lib/api/generated";
 import { formatBottleFacts } from "@/lib/bottle-facts";
-import { MOTION_DURATION_MS, radius, spacing } from "@/theme/tokens";
+import { LIMITED_FONT_SCALE, MOTION_DURATION_MS, radius, spacing } from "@/theme/tokens";
 
 const LONG_NAME_LENGTH = 32;
 
@@ -37,7 +37,7 @@ export function BottleHeader({
         <Text
           variant={name.length < LONG_NAME_LENGTH ? "headlineMedium" : "titleLarge"}
           role="heading"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         >
           {name}
         </Text>

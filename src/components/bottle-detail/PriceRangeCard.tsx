@@ -5,7 +5,7 @@ import { IconCircle } from "@/components/IconCircle";
 import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
 import type { PriceRange } from "@/lib/api/generated";
-import { formatCount, formatRoundedPrice, joinDetails } from "@/lib/format";
+import { formatCount, formatPrice, formatRoundedPrice, joinDetails } from "@/lib/format";
 import { spacing } from "@/theme/tokens";
 import { PriceScale } from "./PriceScale";
 
@@ -23,6 +23,18 @@ export function PriceRangeCard({ priceRange }: { priceRange: PriceRange | null }
   }
 
   const { minCents, medianCents, maxCents, reportCount } = priceRange;
+  if (minCents === maxCents) {
+    return (
+      <Card isPadded={false}>
+        <ListRow
+          title={`Seen at ${formatPrice(medianCents)}`}
+          subtitle={`${formatCount(reportCount, "report")} in the last 90 days`}
+          leading={<IconCircle icon="tag-outline" />}
+        />
+      </Card>
+    );
+  }
+
   const statistics = [
     { label: "Min", price: formatRoundedPrice(minCents), align: "left" },
     { label: "Median", price: formatRoundedPrice(medianCents), align: "center" },
@@ -34,11 +46,7 @@ export function PriceRangeCard({ priceRange }: { priceRange: PriceRange | null }
       <Text variant="bodySmall">
         {joinDetails(["Shelf prices", "last 90 days", formatCount(reportCount, "report")])}
       </Text>
-      <PriceScale
-        markerFraction={
-          maxCents === minCents ? 0.5 : (medianCents - minCents) / (maxCents - minCents)
-        }
-      />
+      <PriceScale markerFraction={(medianCents - minCents) / (maxCents - minCents)} />
       <View style={styles.statistics}>
         {statistics.map(({ label, price, align }) => (
           <View key={label} accessible role="group" aria-label={`${label} ${price}`}>

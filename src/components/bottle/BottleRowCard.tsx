@@ -106,7 +106,14 @@ export function BottleRowCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.md },
+  // flexGrow gives the cards of a carousel the same height.
+  card: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    padding: spacing.md,
+  },
   body: { flex: 1, gap: 2 },
   line: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
   fill: { flex: 1 },

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Badge } from "react-native-paper";
 import { BottomSheet } from "@/components/BottomSheet";
 import { Button } from "@/components/Button";
+import { CountBadge } from "@/components/CountBadge";
 import { IconButton } from "@/components/IconButton";
 import { countActiveFilters, type FeedFilter } from "@/lib/feed";
-import { brand, fontFamily, spacing } from "@/theme/tokens";
+import { brand, spacing } from "@/theme/tokens";
 import { FeedFilterFields } from "./FeedFilterFields";
 
 interface FeedFilterButtonProps {
@@ -38,11 +38,7 @@ export function FeedFilterButton({ filter, onChange }: FeedFilterButtonProps): R
         tone={filterCount > 0 ? "info" : undefined}
         onPress={() => setDraft(filter)}
       />
-      {filterCount > 0 && (
-        <Badge aria-hidden size={18} style={styles.count}>
-          {filterCount}
-        </Badge>
-      )}
+      <CountBadge count={filterCount} style={styles.count} />
       <BottomSheet
         isVisible={draft !== null}
         footer={actions}
@@ -58,14 +54,5 @@ export function FeedFilterButton({ filter, onChange }: FeedFilterButtonProps): R
 const styles = StyleSheet.create({
   actions: { flexDirection: "row", gap: spacing.md },
   action: { flex: 1 },
-  count: {
-    position: "absolute",
-    top: -2,
-    right: -2,
-    pointerEvents: "none",
-    fontFamily: fontFamily.bold,
-    fontSize: 11,
-    color: brand.navyDeep,
-    backgroundColor: brand.amber,
-  },
+  count: { top: -2, right: -2, color: brand.navyDeep, backgroundColor: brand.amber },
 });

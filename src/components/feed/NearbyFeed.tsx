@@ -53,6 +53,7 @@ export function NearbyFeed({ category }: { category: BottleCategory | undefined 
 
 const styles = StyleSheet.create({
   content: {
+    flexGrow: 1,
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,

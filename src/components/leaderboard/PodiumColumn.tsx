@@ -8,7 +8,7 @@ import type { LeaderboardEntry } from "@/lib/api/generated";
 import { formatCount } from "@/lib/format";
 import { describeEntry, formatOrdinal } from "@/lib/leaderboard";
 import { addLineBreakHints } from "@/lib/line-breaks";
-import { brand, MOTION_DURATION_MS, radius, spacing } from "@/theme/tokens";
+import { brand, LIMITED_FONT_SCALE, MOTION_DURATION_MS, radius, spacing } from "@/theme/tokens";
 
 const AVATAR_SIZE = 54;
 const RING_WIDTH = 3;
@@ -48,6 +48,7 @@ export function PodiumColumn({ rank, entry }: PodiumColumnProps): ReactNode {
           </View>
           <Text
             variant="labelMedium"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
             align="center"
             style={entry.isCurrentUser ? styles.ownHandle : styles.handle}
           >
@@ -57,11 +58,21 @@ export function PodiumColumn({ rank, entry }: PodiumColumnProps): ReactNode {
       ) : (
         <View style={[styles.ring, styles.emptyRing]} />
       )}
-      <Text variant="bodySmall" align="center" style={styles.points}>
+      <Text
+        variant="bodySmall"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        align="center"
+        style={styles.points}
+      >
         {entry ? formatCount(entry.points, "pt") : "Up for grabs"}
       </Text>
       <View style={[styles.step, { minHeight: stepHeight }]}>
-        <Text variant="headlineMedium" align="center" style={{ color }}>
+        <Text
+          variant="headlineMedium"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          align="center"
+          style={{ color }}
+        >
           {rank}
         </Text>
       </View>

@@ -10,7 +10,7 @@ export function MergePreview({ request }: { request: MergeRequest }): ReactNode 
   const preview = useMergePreview(request);
   const merge = useMergeBottles(request);
   return (
-    <QueryView query={preview} skeleton={<SkeletonList shape="row" count={2} />}>
+    <QueryView isCompact query={preview} skeleton={<SkeletonList shape="row" count={2} />}>
       {(summary) => (
         <>
           <MergeCounts summary={summary} />

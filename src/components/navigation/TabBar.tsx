@@ -10,7 +10,7 @@ export const TABS = [
   { routeName: "(hunt)", label: "Hunt", icon: "target" },
   { routeName: "(search)", label: "Search", icon: "magnify" },
   { routeName: "(report)", label: "Report", icon: "camera" },
-  { routeName: "(alerts)", label: "Alerts", icon: "bell-outline" },
+  { routeName: "(inbox)", label: "Alerts", icon: "bell-outline" },
   { routeName: "(top-dog)", label: "Top Dog", icon: "trophy-outline" },
 ] as const;
 
@@ -45,7 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           icon={icon}
           isSelected={routeName === selectedRouteName}
           isRaised={routeName === "(report)"}
-          unreadCount={routeName === "(alerts)" ? unreadAlertCount : 0}
+          unreadCount={routeName === "(inbox)" ? unreadAlertCount : 0}
           onPress={() => selectTab(routeName)}
         />
       ))}

@@ -1,14 +1,13 @@
 import type { ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
-import { Badge } from "react-native-paper";
 import { Circle } from "@/components/Circle";
+import { CountBadge } from "@/components/CountBadge";
 import { Icon, type IconName } from "@/components/Icon";
 import { IconCircle } from "@/components/IconCircle";
 import { Text } from "@/components/Text";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { brand, fontFamily, PRESSED_OPACITY, radius, spacing } from "@/theme/tokens";
 
-const MAX_DISPLAYED_COUNT = 99;
 /** Five labels share one line, so they scale less than other text. */
 const MAX_LABEL_SCALE = 1.25;
 
@@ -60,11 +59,7 @@ export function TabBarItem({
             ) : (
               <Icon name={icon} size={24} color={color} />
             )}
-            {unreadCount > 0 && (
-              <Badge size={18} allowFontScaling={false} style={styles.count}>
-                {unreadCount > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : unreadCount}
-              </Badge>
-            )}
+            <CountBadge count={unreadCount} style={styles.count} />
           </View>
           <Text
             variant="labelSmall"
@@ -90,13 +85,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   raised: { position: "absolute", bottom: -spacing.xs },
-  count: {
-    position: "absolute",
-    top: -2,
-    right: 6,
-    backgroundColor: brand.red,
-    color: brand.white,
-    fontFamily: fontFamily.bold,
-    fontSize: 11,
-  },
+  count: { top: -2, right: 6, backgroundColor: brand.red, color: brand.white },
 });

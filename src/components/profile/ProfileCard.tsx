@@ -6,7 +6,7 @@ import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { useMe } from "@/hooks/use-me";
 import { formatCount } from "@/lib/format";
-import { brand, radius, spacing } from "@/theme/tokens";
+import { brand, LIMITED_FONT_SCALE, radius, spacing } from "@/theme/tokens";
 
 const monthFormat = new Intl.DateTimeFormat("en-US", { month: "long", year: "numeric" });
 
@@ -18,7 +18,13 @@ export function ProfileCard(): ReactElement {
       <View style={styles.avatarRing}>
         <Avatar handle={handle} size={60} />
       </View>
-      <Text variant="titleLarge" role="heading" align="center" style={styles.handle}>
+      <Text
+        variant="titleLarge"
+        role="heading"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        align="center"
+        style={styles.handle}
+      >
         @{handle}
       </Text>
       <Text variant="bodySmall" align="center" style={styles.details}>

@@ -12,6 +12,7 @@ import { SegmentedControl } from "@/components/SegmentedControl";
 import type { SingleChoiceProps } from "@/components/single-choice";
 import { Text } from "@/components/Text";
 import { useThemePreference } from "@/contexts/theme-context";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { useMe, useUpdateMe } from "@/hooks/use-me";
 import { spacing } from "@/theme/tokens";
 
@@ -29,12 +30,13 @@ const THEME_OPTIONS = [
 ] as const;
 
 function ChoiceRow<Value>(props: SingleChoiceProps<Value>): ReactElement {
+  const isStacked = useIsNarrow();
   return (
     <View style={styles.choiceRow}>
       <Text variant="titleMedium" style={styles.choiceLabel}>
         {props.accessibilityLabel}
       </Text>
-      <View style={styles.choiceControl}>
+      <View style={{ flexGrow: 1, flexBasis: isStacked ? "100%" : 0 }}>
         <SegmentedControl {...props} />
       </View>
     </View>
@@ -102,5 +104,4 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   choiceLabel: { minWidth: 72 },
-  choiceControl: { flexGrow: 1, flexBasis: 200 },
 });

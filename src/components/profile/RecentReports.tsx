@@ -23,7 +23,7 @@ export function RecentReports(): ReactElement {
         title="Your reports"
         action={sightings.length > RECENT_REPORT_COUNT ? seeAllAction : undefined}
       />
-      <QueryView query={query} skeleton={<SkeletonList count={RECENT_REPORT_COUNT} />}>
+      <QueryView isCompact query={query} skeleton={<SkeletonList count={RECENT_REPORT_COUNT} />}>
         {() =>
           sightings.length === 0 ? (
             <NoReportsCard />

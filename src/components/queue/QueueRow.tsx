@@ -11,6 +11,7 @@ import { useAppTheme } from "@/hooks/use-app-theme";
 import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useNow } from "@/hooks/use-now";
+import { useStoreChoice } from "@/hooks/use-review";
 import { formatRelativeTime, joinDetails } from "@/lib/format";
 import { MODE_LABELS } from "@/lib/review/photo-modes";
 import type { QueueItem } from "@/lib/upload-queue/queue-item";
@@ -54,8 +55,10 @@ interface QueueRowProps {
 export function QueueRow({ item, layout, onDiscard }: QueueRowProps): ReactNode {
   const { retryPhoto } = useUploadQueue();
   const status = getQueueStatus(item, useIsOnline());
+  const storeChoice = useStoreChoice(item);
+  const storeName = storeChoice?.kind === "listed" ? storeChoice.store.name : storeChoice?.name;
   const subtitle = joinDetails([
-    MODE_LABELS[item.mode],
+    storeName ?? MODE_LABELS[item.mode],
     formatRelativeTime(item.takenAt, useNow()),
   ]);
   const isNarrow = useIsNarrow();

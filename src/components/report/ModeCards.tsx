@@ -6,6 +6,7 @@ import { Card } from "@/components/Card";
 import { Circle } from "@/components/Circle";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
+import { useIsShort } from "@/hooks/use-is-short";
 import type { PhotoMode } from "@/lib/api/generated";
 import { MAX_ITEM_COUNTS, MODE_LABELS } from "@/lib/review/photo-modes";
 import { brand, spacing } from "@/theme/tokens";
@@ -29,6 +30,8 @@ function ModeCard({
   pendingMode,
   onSelect,
 }: ModeCardsProps & { mode: PhotoMode }): ReactNode {
+  const hasIllustration = !useIsShort();
+
   function selectMode(): void {
     if (!pendingMode) onSelect(mode);
   }
@@ -39,9 +42,9 @@ function ModeCard({
       accessibilityLabel={`${MODE_LABELS[mode]}. ${MODE_HINTS[mode]}`}
       onPress={selectMode}
     >
-      {mode === "shelf" && <ShelfIllustration />}
+      {mode === "shelf" && hasIllustration && <ShelfIllustration />}
       <View style={styles.row}>
-        {mode === "single" && <BottleThumbnail bottle={SINGLE_BOTTLE} />}
+        {mode === "single" && hasIllustration && <BottleThumbnail bottle={SINGLE_BOTTLE} />}
         <View style={styles.text}>
           <Text variant="titleLarge">{MODE_LABELS[mode]}</Text>
           <Text variant="bodySmall">{MODE_HINTS[mode]}</Text>

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import Animated, { FadeIn, LinearTransition } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AnimatedRow } from "@/components/AnimatedRow";
 import { BottlePicker } from "@/components/bottle/BottlePicker";
 import { Button } from "@/components/Button";
 import { DetailHeader } from "@/components/DetailHeader";
@@ -20,7 +20,7 @@ import { getReviewRows } from "@/lib/review/rows";
 import { getReportErrors, validateReview } from "@/lib/review/validation";
 import type { QueueItem } from "@/lib/upload-queue/queue-item";
 import type { Report } from "@/lib/upload-queue/queued-photo";
-import { MOTION_DURATION_MS, spacing } from "@/theme/tokens";
+import { spacing } from "@/theme/tokens";
 import { ItemCard } from "./ItemCard";
 import { NoItemsCard } from "./NoItemsCard";
 import { PhotoActions } from "./PhotoActions";
@@ -96,31 +96,28 @@ export function ReviewForm({ photo }: { photo: QueueItem }): ReactNode {
         <View ref={contentRef} style={[styles.content, submission.isPending && styles.locked]}>
           <ReviewPhoto photo={photo} rows={rows} isReading={isReading} />
           <PhotoNotice photo={photo} />
-          <View ref={createCardRef(STORE_CARD_ID)} style={styles.store}>
-            <StoreChoiceCard
-              position={photo.position}
-              choice={storeChoice}
-              error={storeError}
-              onChange={draft.setStoreChoice}
-            />
-          </View>
+          {(hasItems || !photo.failure) && (
+            <View ref={createCardRef(STORE_CARD_ID)} style={styles.store}>
+              <StoreChoiceCard
+                position={photo.position}
+                choice={storeChoice}
+                error={storeError}
+                onChange={draft.setStoreChoice}
+              />
+            </View>
+          )}
           {photo.suggestedBottleId !== null && !isReading && (
             <SuggestionCard bottleId={photo.suggestedBottleId} rows={rows} onAccept={addBottle} />
           )}
           {rows.map((row) => (
-            <Animated.View
-              key={row.item.id}
-              ref={createCardRef(row.item.id)}
-              entering={FadeIn.duration(MOTION_DURATION_MS)}
-              layout={LinearTransition.duration(MOTION_DURATION_MS)}
-            >
+            <AnimatedRow key={row.item.id} ref={createCardRef(row.item.id)}>
               <ItemCard
                 photo={photo}
                 row={row}
                 onChange={draft.updateItem}
                 onRemove={() => draft.removeItem(row.item)}
               />
-            </Animated.View>
+            </AnimatedRow>
           ))}
           {!hasItems && isReading && <SkeletonList count={photo.mode === "shelf" ? 3 : 1} />}
           {!hasItems && !isReading && !photo.failure && (

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { PhotoFrame } from "@/components/sighting/PhotoFrame";
 import { PhotoViewer } from "@/components/sighting/PhotoViewer";
+import { useIsShort } from "@/hooks/use-is-short";
 import type { ReviewRow } from "@/lib/review/rows";
 import type { QueueItem } from "@/lib/upload-queue/queue-item";
 import { brand } from "@/theme/tokens";
@@ -11,6 +12,7 @@ import { ScanLine } from "./ScanLine";
 
 /** A taller photo is shown whole over a blurred copy, so that the first card stays in view. */
 const MIN_FRAME_ASPECT_RATIO = 1.15;
+const SHORT_SCREEN_MIN_FRAME_ASPECT_RATIO = 1.8;
 const BACKDROP_BLUR_RADIUS = 24;
 
 interface ReviewPhotoProps {
@@ -24,11 +26,14 @@ export function ReviewPhoto({ photo, rows, isReading }: ReviewPhotoProps): React
   const [loadedSize, setLoadedSize] = useState({ width: 1, height: 1 });
   const { width, height } = photo.analysis ?? loadedSize;
   const aspectRatio = width / height;
+  const minAspectRatio = useIsShort()
+    ? SHORT_SCREEN_MIN_FRAME_ASPECT_RATIO
+    : MIN_FRAME_ASPECT_RATIO;
 
   return (
     <>
       <PhotoFrame
-        aspectRatio={Math.max(aspectRatio, MIN_FRAME_ASPECT_RATIO)}
+        aspectRatio={Math.max(aspectRatio, minAspectRatio)}
         onExpand={() => setIsViewerVisible(true)}
       >
         <View style={styles.backdrop}>

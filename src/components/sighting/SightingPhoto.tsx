@@ -3,14 +3,12 @@ import { StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { PhotoImage } from "@/components/PhotoImage";
 import type { SightingDetail } from "@/lib/api/generated";
-import { getCoverBounds } from "@/lib/photo-crop";
-import { brand, MOTION_DURATION_MS, radius, spacing } from "@/theme/tokens";
+import { getCoverBounds, getFrameAspectRatio } from "@/lib/photo-crop";
+import { brand, MOTION_DURATION_MS, radius } from "@/theme/tokens";
 import { getBoxStyle } from "./box-style";
 import { PhotoFrame } from "./PhotoFrame";
 import { PhotoPlaceholder } from "./PhotoPlaceholder";
 import { PhotoViewer } from "./PhotoViewer";
-
-const FRAME_ASPECT_RATIO = 16 / 9;
 
 interface SightingPhotoProps {
   sighting: Pick<SightingDetail, "photo" | "bottle">;
@@ -32,6 +30,7 @@ export function SightingPhoto({ sighting: { photo, bottle } }: SightingPhotoProp
     );
   }
 
+  const frameAspectRatio = getFrameAspectRatio(photo);
   const markedPhoto = (
     <>
       <PhotoImage
@@ -59,8 +58,8 @@ export function SightingPhoto({ sighting: { photo, bottle } }: SightingPhotoProp
 
   return (
     <>
-      <PhotoFrame aspectRatio={FRAME_ASPECT_RATIO} onExpand={() => setIsViewerVisible(true)}>
-        <View style={getBoxStyle(getCoverBounds(photo, FRAME_ASPECT_RATIO))}>{markedPhoto}</View>
+      <PhotoFrame aspectRatio={frameAspectRatio} onExpand={() => setIsViewerVisible(true)}>
+        <View style={getBoxStyle(getCoverBounds(photo, frameAspectRatio))}>{markedPhoto}</View>
       </PhotoFrame>
       <PhotoViewer
         isVisible={isViewerVisible}
@@ -77,9 +76,8 @@ export function SightingPhoto({ sighting: { photo, bottle } }: SightingPhotoProp
 const styles = StyleSheet.create({
   boxOutline: {
     position: "absolute",
-    // A box encloses only the matched text, and its label is larger.
-    insetInline: -spacing.sm,
-    insetBlock: -spacing.xl,
+    // Keeps the outline clear of the text that the box encloses.
+    inset: -6,
     borderWidth: 2.5,
     borderColor: brand.amber,
     borderRadius: radius.field,

@@ -35,8 +35,8 @@ test("tells two sizes of a product apart", () => {
 
   expect(getQuestionTexts([BUFFALO_TRACE, largeBottle])).toEqual([
     "Which Buffalo Trace is this?",
-    "Buffalo Trace · 750 mL",
-    "Buffalo Trace · 1.75 L",
+    "Buffalo Trace · 750\u00A0mL",
+    "Buffalo Trace · 1.75\u00A0L",
   ]);
 });
 

@@ -6,6 +6,7 @@ import { FLOATING_BUTTON_CLEARANCE, FloatingAddButton } from "@/components/Float
 import { GroupLabel } from "@/components/GroupLabel";
 import { EmptyHunt } from "@/components/hunt/EmptyHunt";
 import { HuntRow } from "@/components/hunt/HuntRow";
+import { HuntSuggestions } from "@/components/hunt/HuntSuggestions";
 import { MaxPriceSheet } from "@/components/hunt/MaxPriceSheet";
 import { NearbyTabHeader } from "@/components/NearbyTabHeader";
 import { PagedList } from "@/components/PagedList";
@@ -19,7 +20,7 @@ import type { HuntItem, HuntStatus } from "@/lib/api/generated";
 import { getPageItems } from "@/lib/paging";
 import { spacing } from "@/theme/tokens";
 
-/** The gestures are explained only while the list is short. */
+/** Gesture hints and suggestions are shown only while the list is short. */
 const MAX_HINT_ITEM_COUNT = 3;
 
 type HuntFilter = HuntStatus | "all";
@@ -44,8 +45,14 @@ export default function HuntScreen(): ReactNode {
   const { huntingCount = 0, baggedCount = 0 } = query.data?.pages[0] ?? {};
   const itemCount = huntingCount + baggedCount;
   const filter = itemCount > 0 ? selectedFilter : "all";
-  const rows = getRows(getPageItems(query.data), filter);
+  const items = getPageItems(query.data);
+  const rows = getRows(items, filter);
   const isHintVisible = filter === "all" && huntingCount > 0 && itemCount <= MAX_HINT_ITEM_COUNT;
+
+  // An empty list's suggestions outlast the first addition, so that each further one is one tap.
+  const isEmpty = query.data !== undefined && rows.length === 0 && filter !== "bagged";
+  const [wasEmpty, setWasEmpty] = useState(false);
+  if (isEmpty && !wasEmpty) setWasEmpty(true);
 
   // Filters apply to the one cached list so that they work offline. Bagged items come last in it.
   const { fetchNextPage } = query;
@@ -112,11 +119,14 @@ export default function HuntScreen(): ReactNode {
           )
         }
         footer={
-          isHintVisible && (
-            <Text variant="bodySmall" align="center">
-              {"Swipe right to bag, left to delete.\nTouch and hold to set a maximum price."}
-            </Text>
-          )
+          <>
+            {isHintVisible && (
+              <Text variant="bodySmall" align="center">
+                {"Swipe right to bag, left to delete.\nTouch and hold to set a maximum price."}
+              </Text>
+            )}
+            {(isEmpty || (wasEmpty && isHintVisible)) && <HuntSuggestions huntItems={items} />}
+          </>
         }
       />
       {rows.length > 0 && <FloatingAddButton label="Add bottle" onPress={startSearch} />}

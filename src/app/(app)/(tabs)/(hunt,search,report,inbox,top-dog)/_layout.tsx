@@ -6,11 +6,14 @@ export const unstable_settings = {
   hunt: { anchor: "index" },
   search: { anchor: "search" },
   report: { anchor: "report" },
-  alerts: { anchor: "alerts" },
+  inbox: { anchor: "alerts" },
   "top-dog": { anchor: "top-dog" },
 };
 
-/** Each tab gets its own stack, so the routes in this directory open inside the current tab. */
+/**
+ * Each tab gets its own stack, so the routes in this directory open inside the current tab. A cold
+ * deep link opens in the alphabetically first group, so no group's name may sort before "hunt".
+ */
 export default function TabStackLayout(): ReactNode {
   return <Stack screenOptions={{ headerShown: false }} />;
 }

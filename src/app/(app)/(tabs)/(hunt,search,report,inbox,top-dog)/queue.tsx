@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { AnimatedRow } from "@/components/AnimatedRow";
 import { Card } from "@/components/Card";
 import { DetailHeader } from "@/components/DetailHeader";
 import { EmptyState } from "@/components/EmptyState";
@@ -35,9 +36,11 @@ function QueueList(): ReactNode {
     <>
       <View role="list" style={styles.list}>
         {[...items].reverse().map((item) => (
-          <Card key={item.id} isPadded={false} style={styles.card}>
-            <QueueRow item={item} layout="full" onDiscard={() => setDiscardedPhotoId(item.id)} />
-          </Card>
+          <AnimatedRow key={item.id}>
+            <Card isPadded={false} style={styles.card}>
+              <QueueRow item={item} layout="full" onDiscard={() => setDiscardedPhotoId(item.id)} />
+            </Card>
+          </AnimatedRow>
         ))}
       </View>
       <Text variant="bodySmall" align="center">
