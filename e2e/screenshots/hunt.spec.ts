@@ -97,8 +97,13 @@ test("hunt list with a long name", async ({ api, app, page, capture }) => {
 test("hunt list without data", async ({ api, app, page, capture }) => {
   const user = await api.createUser();
   await app.open({ user });
-  await expect(page.getByText("Most hunted")).toBeVisible();
+  const addButton = page.getByRole("button", { name: /to hunt$/ }).first();
+  await expect(addButton).toBeVisible();
   await capture("hunt/empty", { includeSmall: true });
+
+  await addButton.click();
+  await expect(page.getByText("All 1")).toBeVisible();
+  await capture("hunt/first-bottle");
 
   await app.open({ user, device: { isOnline: false } });
   await expect(page.getByText("You're offline")).toBeVisible();

@@ -8,7 +8,7 @@ import { getButton } from "../support/report-steps";
 import { scrollUntilRendered } from "../support/scroll";
 import { API_URL } from "../support/settings";
 
-const PATH = "/(hunt)/moderation";
+const PATH = "/moderation";
 
 /** The moderation lists are shared by every test, so a scenario replaces their content. */
 async function stubList(page: Page, listName: string, items: object[]) {

@@ -8,7 +8,7 @@ import { createLongHandle } from "../support/handles";
 import { takePhoto } from "../support/report-steps";
 import { API_URL } from "../support/settings";
 
-const PROFILE_PATH = "/(app)/(tabs)/(hunt)/profile";
+const PROFILE_PATH = "/profile";
 
 function scrollToTop(target: Locator) {
   return target.evaluate((element) => element.scrollIntoView());

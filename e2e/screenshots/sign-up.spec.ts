@@ -1,5 +1,5 @@
-import { createUniqueWord } from "../support/api-driver";
 import { expect, test } from "../support/fixtures";
+import { createUniqueHandle } from "../support/handles";
 import { API_URL } from "../support/settings";
 import {
   signInByEmail,
@@ -9,7 +9,7 @@ import {
 } from "../support/sign-up-steps";
 
 function createEmail() {
-  return `${createUniqueWord().toLowerCase()}@example.com`;
+  return `${createUniqueHandle()}@example.com`;
 }
 
 test("age gate", async ({ app, capture, page }) => {

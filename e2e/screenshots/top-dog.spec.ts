@@ -46,15 +46,19 @@ const LEADERBOARDS = {
 };
 
 /** The daily cap keeps real reports from reaching these totals. */
-async function stubLeaderboard(page: Page, leaderboard: Leaderboard) {
-  const json = { ...leaderboard, periodEndsAt: addHours(new Date(), 60) };
+async function stubLeaderboard(page: Page, leaderboard: Leaderboard, handle: string) {
+  const items = leaderboard.items.map((entry) =>
+    entry.isCurrentUser ? { ...entry, handle } : entry,
+  );
+  const json = { ...leaderboard, items, periodEndsAt: addHours(new Date(), 60) };
   await page.route(`${API_URL}/leaderboard*`, (route) => route.fulfill({ json }));
 }
 
 for (const [name, leaderboard] of Object.entries(LEADERBOARDS)) {
   test(`top dog: ${name}`, async ({ api, app, page, capture }) => {
-    await stubLeaderboard(page, leaderboard);
-    await app.open({ user: await api.createUser(), path: "/top-dog" });
+    const user = await api.createUser();
+    await stubLeaderboard(page, leaderboard, user.handle);
+    await app.open({ user, path: "/top-dog" });
     await expect(page.getByLabel("Your rank")).toBeVisible();
     await capture(`top-dog/${name}`, { includeSmall: true });
   });

@@ -21,5 +21,5 @@ export function createUniqueHandle(): string {
 }
 
 export function createLongHandle(): string {
-  return createUniqueHandle().padEnd(MAX_HANDLE_LENGTH, "_189719331964");
+  return createUniqueHandle().padEnd(MAX_HANDLE_LENGTH, "_1897_1933_1964");
 }
