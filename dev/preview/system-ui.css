@@ -100,6 +100,7 @@
 .preview-sample img {
   height: 100%;
   object-fit: cover;
+  object-position: bottom;
   width: 100%;
 }
 
