@@ -17,4 +17,4 @@ RUN install --directory --owner=node /photos
 USER node
 VOLUME /photos
 EXPOSE 3000
-CMD ["node", "--max-semi-space-size=4", "--max-old-space-size=256", "dist/index.js"]
+CMD ["node", "--max-old-space-size=256", "dist/index.js"]

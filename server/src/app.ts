@@ -36,7 +36,9 @@ export function createApp(context: Context): App {
       new ApiError("not_found", `no route matches ${c.req.method} ${c.req.path}`),
     ),
   );
-  app.use(logRequests(context.logger), limitJsonBody);
+  app.use(logRequests(context.logger));
+  // No other method has its body read, and looking for one would slow every GET.
+  app.on(["POST", "PUT", "PATCH"], "*", limitJsonBody);
 
   // Each middleware guards every route that is registered after it.
   registerHealthRoutes(app, context);
