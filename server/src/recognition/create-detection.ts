@@ -27,7 +27,7 @@ function listAdjacentLines(nameLines: MatchedLine[], labelLines: MatchedLine[]):
   );
 }
 
-function frameRegions(regions: TextRegion[], image: ImageSize): Detection["box"] {
+function getDetectionBox(regions: TextRegion[], image: ImageSize): Detection["box"] {
   const textBox = getBoundingBox(regions);
   const [width, height] = [textBox.right - textBox.left, textBox.bottom - textBox.top];
   const padding = BOX_PADDING_RATIO * width;
@@ -42,16 +42,21 @@ function frameRegions(regions: TextRegion[], image: ImageSize): Detection["box"]
   ];
 }
 
-function chooseSize({ bottles, defaultBottle }: Product, evidence: LabelEvidence): CatalogBottle {
+/** The product's bottle of the size that a barcode or the text states. */
+export function findStatedBottle(
+  { bottles }: Product,
+  evidence: LabelEvidence,
+): CatalogBottle | undefined {
   return (
     bottles.find(({ upcs }) => upcs.some((upc) => evidence.words.has(upc))) ??
-    bottles.find(({ sizeMl }) => sizeMl !== null && sizeMl === evidence.sizeMl) ??
-    defaultBottle
+    bottles.find(({ sizeMl }) => sizeMl !== null && sizeMl === evidence.sizeMl)
   );
 }
 
-export function listCandidateIds(match: LabelMatch | null): string[] {
-  return match?.candidates.map((product) => chooseSize(product, match.evidence).id) ?? [];
+function listCandidateIds({ candidates, evidence }: LabelMatch): string[] {
+  return candidates.map(
+    (product) => (findStatedBottle(product, evidence) ?? product.defaultBottle).id,
+  );
 }
 
 export function createDetection({ lines, match, priceCents }: Facing, image: ImageSize): Detection {
@@ -60,8 +65,8 @@ export function createDetection({ lines, match, priceCents }: Facing, image: Ima
     brand: match?.product.defaultBottle.brand ?? null,
     proof: match ? match.evidence.proof : parseProof(lines.map((line) => line.text).join("\n")),
     priceCents,
-    box: frameRegions([...lines, ...listAdjacentLines(lines, match?.lines ?? [])], image),
+    box: getDetectionBox([...lines, ...listAdjacentLines(lines, match?.lines ?? [])], image),
     confidence: match?.confidence ?? 0,
-    candidateIds: listCandidateIds(match),
+    candidateIds: match ? listCandidateIds(match) : [],
   };
 }

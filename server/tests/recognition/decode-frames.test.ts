@@ -20,6 +20,10 @@ test("adds the probabilities of both letter cases", () => {
   expect(symbolProbabilities[SYMBOLS.indexOf("s")]).toBe(0.75);
 });
 
+test("is confident of a letter whose case is uncertain", () => {
+  expect(decodeTestFrames([{ S: 0.5, s: 0.5 }]).confidence).toBe(1);
+});
+
 test("prefers a Latin letter to a more probable Chinese character", () => {
   const output = Float32Array.of(0.1, 0.6, 0.3, 0);
 

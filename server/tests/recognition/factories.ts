@@ -83,6 +83,10 @@ export function createLine(text: string, region: Partial<TextRegion> = {}, index
   return findWords(index.terms, createTextLine(text, region));
 }
 
+export function createBarcodeLine(upc: string, region: Partial<TextRegion> = {}) {
+  return { ...createLine("", region), probabilityByWord: new Map([[upc, 1]]) };
+}
+
 /** Stacks `texts` below a point, the first in large type. */
 export function createLabel(texts: string[], { x = 500, y = 400 } = {}, index = TEST_INDEX) {
   return texts.map((text, row) =>

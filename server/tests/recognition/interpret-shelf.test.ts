@@ -26,6 +26,29 @@ test("reports several facings as one detection, with the price of any of them", 
   expect(detections).toMatchObject([{ id: "Bulleit Bourbon", priceCents: 2999 }]);
 });
 
+test("gives a facing without a legible size the size of another", () => {
+  const detections = interpretLines(
+    createLabel(["Maker's Mark", "BOURBON", "90 PROOF"], { x: 200 }),
+    createLabel(["Maker's Mark", "1.75 LITERS"]),
+  );
+
+  expect(detections).toMatchObject([{ id: "Maker's Mark 1.75 L" }]);
+});
+
+test("keeps two sizes apart when their prices differ", () => {
+  const detections = interpretLines(
+    createLabel(["Maker's Mark", "BOURBON", "90 PROOF"], { x: 200 }),
+    createTag("", "$26.99", 200),
+    createLabel(["Maker's Mark", "1.75 LITERS"]),
+    createTag("", "$54.99"),
+  );
+
+  expect(detections).toMatchObject([
+    { id: "Maker's Mark", priceCents: 2699 },
+    { id: "Maker's Mark 1.75 L", priceCents: 5499 },
+  ]);
+});
+
 test("keeps neighboring siblings apart", () => {
   const detections = interpretLines(
     createLabel(["WELLER", "ANTIQUE 107"], { x: 350 }),

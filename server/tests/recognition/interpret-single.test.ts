@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { interpretSingle } from "../../src/recognition/interpret-single";
-import { createLabel, createLine, IMAGE_SIZE, TEST_INDEX } from "./factories";
+import { createBarcodeLine, createLabel, createLine, IMAGE_SIZE, TEST_INDEX } from "./factories";
 
 function interpretLines(lines: ReturnType<typeof createLabel>) {
   return interpretSingle(TEST_INDEX, lines, IMAGE_SIZE);
@@ -9,6 +9,7 @@ function interpretLines(lines: ReturnType<typeof createLabel>) {
 test.each([
   ["1.75 LITERS", "Maker's Mark 1.75 L"],
   ["375ML", "Maker's Mark"],
+  ["HANDLE WITH CARE", "Maker's Mark"],
   ["BOURBON", "Maker's Mark"],
 ])("offers one size of each product for a label with %j", (text, expectedId) => {
   const [detection] = interpretLines(createLabel(["Maker's Mark", text]));
@@ -18,6 +19,15 @@ test.each([
 
 test("prefers the label in the middle to one at the edge", () => {
   const lines = [...createLabel(["Maker's Mark"], { x: 60 }), ...createLabel(["BULLEIT"])];
+
+  expect(interpretLines(lines)).toMatchObject([{ brand: "Bulleit" }]);
+});
+
+test("prefers the label in the middle to a neighbor's barcode at the edge", () => {
+  const lines = [
+    ...createLabel(["BULLEIT", "BOURBON"]),
+    createBarcodeLine("0012345678905", { x: 40 }),
+  ];
 
   expect(interpretLines(lines)).toMatchObject([{ brand: "Bulleit" }]);
 });
@@ -37,6 +47,12 @@ test("returns the text and proof of a label that is not in the catalog", () => {
 
   expect(interpretLines(lines)).toMatchObject([
     { label: "Copper Heron Gin", proof: 94, brand: null, candidateIds: [] },
+  ]);
+});
+
+test("returns an unknown brand that resembles a boilerplate word", () => {
+  expect(interpretLines(createLabel(["TEQUILERO", "MEZCAL"]))).toMatchObject([
+    { label: "Tequilero Mezcal" },
   ]);
 });
 

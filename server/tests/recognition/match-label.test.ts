@@ -1,7 +1,13 @@
 import { expect, test } from "vitest";
 import { buildCatalogIndex } from "../../src/recognition/matching/catalog-index";
 import { matchLabel } from "../../src/recognition/matching/match-label";
-import { createBottle, createLabel, createLine, TEST_BOTTLES, TEST_INDEX } from "./factories";
+import {
+  createBarcodeLine,
+  createBottle,
+  createLabel,
+  TEST_BOTTLES,
+  TEST_INDEX,
+} from "./factories";
 
 function matchTexts(texts: string[], index = TEST_INDEX) {
   const match = matchLabel(index, createLabel(texts, {}, index));
@@ -14,6 +20,7 @@ test.each([
   [["Maker's Mark", "46", "BOURBON"], "Maker's Mark 46"],
   [["WELLER", "AGED 12 YEARS"], "Weller 12 Year"],
   [["Heller", "THE ORIGINAL WHEATED BOURBON", "ANTIQUE 107"], "Weller Antique 107"],
+  [["WELLER", "FULL", "PROOF"], "Weller Full Proof"],
   [["BULLEIT", "STRAIGHT RYE WHISKEY"], "Bulleit Rye"],
   [["WOODFORD RESERVE", "DOUBLE OAKED"], "Woodford Reserve Double Oaked"],
   [["WOODFORD RESERVE", "DOUBLE DOUBLE OAKED"], "Woodford Reserve Double Double Oaked"],
@@ -28,6 +35,13 @@ test("finds a product by its label phrases when the brand is illegible", () => {
   expect(matchTexts(["STAR HILL FARM", "LORETTO"]).names[0]).toBe("Maker's Mark");
 });
 
+test("finds a product by the name of a bottle that was merged into it", () => {
+  const bottle = createBottle("Marshland", "Bourbon", { nicknames: ["Copper Heron"] });
+  const index = buildCatalogIndex([bottle, ...TEST_BOTTLES]);
+
+  expect(matchTexts(["COPPER HERON"], index).names).toEqual(["Marshland Bourbon"]);
+});
+
 test("tells siblings apart by proof", () => {
   const index = buildCatalogIndex([
     createBottle("Wild Turkey", "Longbranch", { proof: 86 }),
@@ -40,7 +54,7 @@ test("tells siblings apart by proof", () => {
 });
 
 test("prefers a barcode to the label's text", () => {
-  const barcodeLine = { ...createLine(""), probabilityByWord: new Map([["0012345678905", 1]]) };
+  const barcodeLine = createBarcodeLine("0012345678905");
 
   const match = matchLabel(TEST_INDEX, [
     ...createLabel(["WELLER", "SPECIAL RESERVE"]),

@@ -22,13 +22,13 @@ async function readDrawing(drawing: string, { sidePixels = 320, maxFrameCount = 
   return readLines({ engine, index: TEST_INDEX, image }, pass, []);
 }
 
-test.each([0, 25, 90, -90])("reads text that is turned by %i degrees", async (degrees) => {
+test.each([0, 25, 90, -90])("reads text that is rotated by %i degrees", async (degrees) => {
   const lines = await readDrawing(drawText("BOURBON", `translate(160 160) rotate(${degrees})`));
 
   expect(lines).toMatchObject([{ text: "BOURBON" }]);
 });
 
-test("finds a line on the seam of two strips once, at its position", async () => {
+test("finds a line in the overlap of two strips once, at its position", async () => {
   const lines = await readDrawing(drawText("BOURBON", "translate(200 412)"), { sidePixels: 800 });
 
   expect(lines).toMatchObject([

@@ -1,4 +1,4 @@
-import sharp from "sharp";
+import sharp, { type Sharp } from "sharp";
 import { assert, expect, test } from "vitest";
 import { getShelfBoxes, renderShelfPhoto, renderSinglePhoto } from "../../dev/render-photo";
 import { readBundledBottles } from "../../src/recognition/bundled-bottles";
@@ -67,6 +67,24 @@ test("reads a single bottle with its proof and price", async () => {
   expect(detections[0]?.candidateIds[0]).toBe("eagle-rare-10-year:750");
 });
 
+test.each([
+  ["greyscale", (image: Sharp) => image.toColourspace("b-w").jpeg()],
+  ["CMYK", (image: Sharp) => image.toColourspace("cmyk").jpeg()],
+  ["16-bit", (image: Sharp) => image.toColourspace("rgb16").png()],
+  ["translucent", (image: Sharp) => image.ensureAlpha(0.7).png()],
+  ["translucent greyscale", (image: Sharp) => image.toColourspace("b-w").ensureAlpha(0.7).png()],
+])("reads a %s photo", async (_, convertImage) => {
+  const image = sharp(await renderSinglePhoto(getBottle("Eagle Rare 10 Year")));
+
+  const detections = await recognizePhoto(
+    await convertImage(image).toBuffer(),
+    "single",
+    TEST_BOTTLES,
+  );
+
+  expect(detections).toMatchObject([{ brand: "Eagle Rare" }]);
+});
+
 test("gives the box in the upright image for EXIF orientation 6", async () => {
   const photo = await sharp(await renderSinglePhoto(getBottle("Buffalo Trace")))
     .rotate(-90)
@@ -120,6 +138,9 @@ test.each([
   ["single", 400, 300],
   ["shelf", 400, 300],
   ["single", 1, 1],
+  ["shelf", 1, 1],
+  ["single", 1, 20_000],
+  ["single", 20_000, 1],
   ["shelf", 3000, 2],
   ["shelf", 2, 3000],
 ] as const)("finds nothing in a blank %s photo of %i x %i pixels", async (mode, width, height) => {

@@ -3,6 +3,7 @@ import {
   correctDigits,
   parseAge,
   parseProof,
+  parseSize,
 } from "../../src/recognition/matching/parse-attributes";
 
 test.each([
@@ -10,7 +11,7 @@ test.each([
   ["15YR", 15],
   ["aged\nnine\nyears", 9],
   ["Seventeen Years Old", 17],
-  ["Twenty-five years", null],
+  ["Twenty-five years", 25],
   ["OVER 200 YEARS", null],
   ["EST. 1923", null],
 ])("reads the age in %j as %s", (text, expectedAge) => {
@@ -35,4 +36,14 @@ test.each([
   ["12oz", "12oz"],
 ])("corrects %j to %j", (text, expectedText) => {
   expect(correctDigits(text)).toBe(expectedText);
+});
+
+test.each([
+  ["750ML 45% ALC/VOL", 750],
+  ["1.75 LITERS", 1750],
+  ["FIREBALL 50ML", 50],
+  ["50mL", null],
+  ["HANDLE WITH CARE", null],
+])("reads the size in %j as %s", (text, expectedSizeMl) => {
+  expect(parseSize(text)).toBe(expectedSizeMl);
 });

@@ -10,6 +10,11 @@ const MID_WORD_PENALTY = 2.5;
 /** For a term that continues past the line's end: around the bottle, or behind its neighbor. */
 const TRUNCATION_PENALTY = 1;
 const TRUNCATED_CHARACTER_PENALTY = 0.6;
+/** Keeps an alignment from extending over the blank frames after its last character. */
+const MIN_SCORE_GAIN = 0.01;
+/** A character whose word or number continues with the next character. */
+const CONTINUED_CHARACTER_PATTERN =
+  /[A-Z](?=[A-Za-z])|[a-z](?=[a-z])|\d(?=\.?\d|%)|(?<=\d)\.(?=\d)/g;
 
 export interface FrameScores {
   symbolScores: Float32Array;
@@ -30,9 +35,7 @@ export function scoreFrames({
   symbolProbabilities,
 }: DecodedText): FrameScores {
   const boundaryScores = new Float32Array(symbolProbabilities.length / SYMBOLS.length + 1);
-  for (const { index } of text.matchAll(
-    /[A-Z](?=[A-Za-z])|[a-z](?=[a-z])|\d(?=\.?\d|%)|(?<=\d)\.(?=\d)/g,
-  )) {
+  for (const { index } of text.matchAll(CONTINUED_CHARACTER_PATTERN)) {
     const [frame = 0, nextFrame = 0] = characterFrames.slice(index);
     const isInNumber = /[\d.]/.test(text.charAt(index));
     boundaryScores.fill(isInNumber ? -Infinity : -MID_WORD_PENALTY, frame + 1, nextFrame + 1);
@@ -80,8 +83,9 @@ export function alignTerm({ symbolScores, boundaryScores }: FrameScores, text: s
       const missingCount = text.length - 1 - Math.floor(state / 2);
       if (missingCount > 0 && !(canTruncate && frame === frameCount - 1)) continue;
       score += missingCount > 0 ? scoreTruncation(missingCount) : (boundaryScores[frame + 1] ?? 0);
-      if (score > best.score + 0.01)
+      if (score > best.score + MIN_SCORE_GAIN) {
         best = { score, startFrame: startFrames[state] ?? 0, endFrame: frame + 1 };
+      }
     }
   }
   return best;

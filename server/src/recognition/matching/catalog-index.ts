@@ -10,6 +10,7 @@ import { buildTermIndex, type TermIndex } from "./term-index";
 const COMMON_BRAND_COUNT = 400;
 const MIN_RARITY = 0.15;
 const MAX_COMMON_WORD_RARITY = 0.45;
+/** A word this rare (six brands at most) makes its products candidates. */
 const MIN_KEYWORD_RARITY = 0.7;
 /** Shorter words turn up by chance, inside other words and in misread text. */
 const DISTINCTIVE_WORD_LENGTH = 5;

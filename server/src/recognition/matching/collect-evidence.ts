@@ -1,12 +1,13 @@
 import { max, sort, sum } from "d3-array";
-import { extractSize } from "../../catalog/sizes";
 import type { CatalogIndex } from "./catalog-index";
 import type { MatchedLine } from "./find-words";
-import { parseAge, parseProof } from "./parse-attributes";
+import { parseAge, parseProof, parseSize } from "./parse-attributes";
 
 /** The log likelihood ratio of a certain word of rarity 1 in the label's largest type. */
 const WORD_SCORE = 6;
+/** A word a quarter as tall as the largest type keeps 78% of its score. */
 const HEIGHT_EXPONENT = 0.18;
+/** A word of probability 0.5 keeps 66% of its score. */
 const PROBABILITY_EXPONENT = 0.6;
 const MIN_LEGIBLE_CONFIDENCE = 0.8;
 /** With this many legible characters, a word of the name that was not read is probably absent. */
@@ -16,7 +17,7 @@ interface WordEvidence {
   probability: number;
   /** At most 1, for a certain word in the label's largest type. */
   prominence: number;
-  /** How strongly the word speaks for a product that prints it. */
+  /** The log likelihood ratio that the word adds to a product that prints it. */
   score: number;
 }
 
@@ -57,6 +58,6 @@ export function collectEvidence(index: CatalogIndex, lines: MatchedLine[]): Labe
     ageYears: parseAge(text),
     bareNumbers: text.match(/(?<=^[a-z' ]*)[12]\d$/gim)?.map(Number) ?? [],
     proof: parseProof(text),
-    sizeMl: extractSize(text).sizeMl,
+    sizeMl: parseSize(text),
   };
 }

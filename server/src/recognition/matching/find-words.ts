@@ -4,16 +4,17 @@ import { STANDARD_SPELLINGS } from "../../catalog/vocabulary";
 import type { TextRegion } from "../geometry";
 import type { TextLine } from "../ocr/ocr-engine";
 import { alignTerm, scoreFrames, type Alignment, type FrameScores } from "./align-term";
-import { NUMBERS_BY_WORD } from "./label-vocabulary";
+import { AGES_BY_WORD } from "./label-vocabulary";
 import { correctDigits } from "./parse-attributes";
 import { findSimilarTerms, type TermIndex } from "./term-index";
 
 /** The log odds that a word in a photo is a given term of frequency 1. */
 const TERM_PRIOR = -6;
 const MIN_TERM_SCORE = -4;
-/** A truncated term vouches for a word only if some of that word is in the line. */
+/** A truncated term is evidence of a word only if some of that word is in the line. */
 const MIN_VISIBLE_WORD_SCORE = -1;
 const MIN_WORD_PROBABILITY = 0.03;
+const LIKELY_WORD_PROBABILITY = 0.5;
 /** In "Crafted from four select bourbons", "select" says little about the product's name. */
 const SENTENCE_WORD_WEIGHT = 0.2;
 const MIN_SENTENCE_LENGTH = 18;
@@ -69,7 +70,7 @@ function isSentence(text: string): boolean {
 /** Numbers and shelf-tag abbreviations, which are too short to match approximately. */
 function listExactWords(text: string): string[] {
   const spellings = tokenizeName(text).map(
-    (token) => STANDARD_SPELLINGS.get(token) ?? NUMBERS_BY_WORD.get(token) ?? "",
+    (token) => STANDARD_SPELLINGS.get(token) ?? AGES_BY_WORD.get(token) ?? "",
   );
   return [...(text.match(PLAIN_NUMBER_PATTERN) ?? []), ...tokenizeName(spellings.join(" "))];
 }
@@ -82,6 +83,10 @@ function findTermMatches(index: TermIndex, frameScores: FrameScores, text: strin
       return { words: term.words, score: score + prior, startFrame, endFrame };
     })
     .filter((match) => match.score > MIN_TERM_SCORE);
+}
+
+export function hasAnyWord({ probabilityByWord }: MatchedLine, words: Iterable<string>): boolean {
+  return [...words].some((word) => (probabilityByWord.get(word) ?? 0) > LIKELY_WORD_PROBABILITY);
 }
 
 export function findWords(index: TermIndex, line: TextLine): MatchedLine {

@@ -1,4 +1,5 @@
 import { containsRegion, isVertical } from "../geometry";
+import { scoreReading } from "../ocr/decode-frames";
 import type { MatchedLine } from "./find-words";
 
 /** A label is at least this many text heights wide, however short its brand name. */
@@ -18,14 +19,12 @@ export function groupLabelLines(anchor: MatchedLine, lines: MatchedLine[]): Matc
   );
 }
 
-function getQuality({ text, confidence }: MatchedLine): number {
-  return text.length * confidence ** 3;
-}
-
 /** Keeps the best reading of text that several passes have read. */
 export function removeRereadLines(lines: MatchedLine[]): MatchedLine[] {
   return lines.filter(
     (line) =>
-      !lines.some((other) => getQuality(other) > getQuality(line) && containsRegion(other, line)),
+      !lines.some(
+        (other) => scoreReading(other) > scoreReading(line) && containsRegion(other, line),
+      ),
   );
 }

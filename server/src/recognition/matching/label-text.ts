@@ -10,10 +10,18 @@ const MAX_NAME_LINE_COUNT = 3;
 const MIN_NAME_HEIGHT_RATIO = 0.35;
 const MIN_MAIN_TITLE_HEIGHT_RATIO = 0.75;
 const MIN_TITLE_CONFIDENCE = 0.88;
+/** Fractional, because a known word accounts for its letters in proportion to its probability. */
 const MIN_TITLE_LETTER_COUNT = 3.5;
+const MIN_LITERAL_CONFIDENCE = 0.95;
+/** Shorter boilerplate, such as "the", occurs inside names. */
+const MIN_WORD_LENGTH = 4;
+const LONG_BOILERPLATE_WORDS = [...BOILERPLATE_WORDS].filter(
+  (word) => word.length >= MIN_WORD_LENGTH,
+);
+const NAME_SEPARATOR_PATTERN = new RegExp(`${LONG_BOILERPLATE_WORDS.join("|")}|[^a-z]`);
 
 /** Whether the line is legible and says more than boilerplate and `knownWords`. */
-export function isTitleLine(line: MatchedLine, knownWords: string[] = []): boolean {
+function isTitleLine(line: MatchedLine, knownWords: string[] = []): boolean {
   const knownLength = sum(line.probabilityByWord, ([word, probability]) =>
     BOILERPLATE_WORDS.has(word) || knownWords.includes(word)
       ? word.length * Math.sqrt(probability)
@@ -32,10 +40,19 @@ export function hasOtherTitle(lines: MatchedLine[], knownWords: string[]): boole
   return titleLines.some((line) => line.height >= minHeight && isTitleLine(line, knownWords));
 }
 
+/** A certain reading is compared literally, because a brand can resemble a boilerplate word. */
+export function isBrandLine(line: MatchedLine): boolean {
+  const isName = (fragment: string): boolean =>
+    fragment.length >= MIN_WORD_LENGTH &&
+    !LONG_BOILERPLATE_WORDS.some((word) => word.includes(fragment));
+  const fragments = line.text.toLowerCase().split(NAME_SEPARATOR_PATTERN);
+  return isTitleLine(line) || (line.confidence >= MIN_LITERAL_CONFIDENCE && fragments.some(isName));
+}
+
 function isNameLine(line: MatchedLine): boolean {
   const text = normalizeName(line.text);
   const isShortNamePart = SPIRIT_WORDS.has(text) || /^(rye|\d{2,3}|\d+ years?)$/.test(text);
-  return isTitleLine(line) || (isLegible(line) && isShortNamePart);
+  return isBrandLine(line) || (isLegible(line) && isShortNamePart);
 }
 
 function toTitleCase(text: string): string {

@@ -1,13 +1,13 @@
 import { BOTTLE_CATEGORIES } from "../../catalog/categories";
-import { createWordSet, SPIRIT_WORDS } from "../../catalog/vocabulary";
+import { createWordSet, NUMBER_WORDS, SPIRIT_WORDS } from "../../catalog/vocabulary";
 
 /** Words of a product's name that its label need not print. */
-export const FILLER_WORDS = createWordSet(`
+export const UNPRINTED_WORDS = createWordSet(`
   the an and of by in de del la el no year years yr label whiskey whisky
 `);
 
 /** Words that mark a label as wine or beer. */
-const OTHER_DRINK_WORDS = createWordSet(`
+export const OTHER_DRINK_WORDS = createWordSet(`
   cabernet sauvignon merlot chardonnay pinot riesling moscato zinfandel brut prosecco
   vineyards cellars winery lager brewery seltzer
 `);
@@ -36,11 +36,5 @@ export const BOILERPLATE_WORDS = new Set([
   `),
 ]);
 
-export const NUMBERS_BY_WORD = new Map(
-  [
-    ...createWordSet(`
-      three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen
-      seventeen eighteen nineteen twenty
-    `),
-  ].map((word, index) => [word, index + 3]),
-);
+/** Ages that labels spell out. "One" and "two" are mostly prose. */
+export const AGES_BY_WORD = new Map([...NUMBER_WORDS].filter(([, digits]) => Number(digits) > 2));

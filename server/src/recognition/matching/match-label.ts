@@ -7,9 +7,10 @@ import type { Product } from "./product";
 import { getCoverage, scoreAttributes, scoreProduct, scoreUnlistedRelease } from "./score-product";
 
 const MAX_CANDIDATE_COUNT = 3;
+/** The odds, on the scale of `scoreProduct`, that the catalog lacks the label's brand. */
 const UNLISTED_BRAND_ODDS = 10;
 /** For a label that shows only part of the brand, under a name that is not the product's. */
-const OTHER_TITLE_SCORE = -5;
+const OTHER_TITLE_SCORE = -7;
 const MIN_BRAND_COVERAGE = 0.7;
 /** A runner-up of another brand is offered only with this share of the best product's odds. */
 const MIN_OTHER_BRAND_ODDS_RATIO = 0.02;
@@ -58,7 +59,7 @@ export function matchLabel(
   const totalOdds =
     sum(ranking, (entry) => entry.odds) + UNLISTED_BRAND_ODDS * Math.exp(-titleScore);
   const unlistedReleaseOdds = odds * Math.exp(scoreUnlistedRelease(index, evidence, product));
-  // A conflicting age or proof speaks against the product, but not against its brand.
+  // A conflicting age or proof lowers the score of the product, but not of its brand.
   const conflictScore = Math.min(0, scoreAttributes(evidence, product));
   return {
     lines,

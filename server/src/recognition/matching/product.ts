@@ -2,7 +2,7 @@ import { pairs } from "d3-array";
 import { normalizeName, tokenizeName } from "../../catalog/normalize-name";
 import { STANDARD_SIZE_ML } from "../../catalog/sizes";
 import type { CatalogBottle } from "../label-recognizer";
-import { FILLER_WORDS } from "./label-vocabulary";
+import { UNPRINTED_WORDS } from "./label-vocabulary";
 import { parseAge } from "./parse-attributes";
 
 /** One name in the catalog, in all its sizes. */
@@ -19,7 +19,7 @@ export interface Product {
   phrases: string[][];
   /** The brand, expression and phrase words, and the barcodes. */
   allWords: string[];
-  /** The brand, the name and each phrase as printed, with their filler words. */
+  /** The brand, the name and each phrase as printed, `UNPRINTED_WORDS` included. */
   printedTexts: string[][];
   upcs: string[];
   ageYears: number | null;
@@ -35,7 +35,8 @@ function tokenizeLabel(text: string): string[] {
 
 function listSignificantWords(words: string[], excludedWords: string[]): string[] {
   const isExcluded = (word: string): boolean =>
-    FILLER_WORDS.has(word) || excludedWords.some((other) => word === other || word === `${other}s`);
+    UNPRINTED_WORDS.has(word) ||
+    excludedWords.some((other) => word === other || word === `${other}s`);
   return [...new Set(words)].filter((word) => !isExcluded(word));
 }
 
@@ -47,7 +48,13 @@ export function createProduct(bottles: CatalogBottle[]): Product {
   );
   const brand = tokenizeLabel(defaultBottle.brand);
   const name = tokenizeLabel(defaultBottle.name);
-  const labelPhrases = defaultBottle.labelPhrases.map(tokenizeLabel);
+  // A label can print a name without the brand, such as that of a bottle merged into this one.
+  // Nicknames of one word are mostly initials, which no label prints.
+  const aliases = [...new Set(bottles.flatMap((bottle) => bottle.nicknames))]
+    .filter((nickname) => nickname.includes(" "))
+    .map(tokenizeLabel)
+    .filter((words) => !words.some((word) => brand.includes(word)));
+  const labelPhrases = [...defaultBottle.labelPhrases.map(tokenizeLabel), ...aliases];
   const brandWords = listSignificantWords(brand, []);
   // "Double Double Oaked" differs from "Double Oaked" only by the repetition.
   const repetitions = pairs(name)

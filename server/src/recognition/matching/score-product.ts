@@ -5,6 +5,7 @@ import { BOILERPLATE_WORDS, CATEGORY_WORDS } from "./label-vocabulary";
 import type { Product } from "./product";
 
 // A product's score is its log odds against a label of no brand in the catalog.
+// The values are tuned on photos: docs/recognition.md has the method.
 const BASE_SCORE = -7.5;
 const FLAGSHIP_SCORE = 1.5;
 const UNBUNDLED_SCORE = -2;
@@ -12,10 +13,14 @@ const UNBUNDLED_SCORE = -2;
 const BRAND_SIZE_WEIGHT = 0.5;
 const MAX_BRAND_WORDS_SCORE = 7;
 const WHOLE_BRAND_SCORE = 4;
+/** Half of a brand earns an eighth of `WHOLE_BRAND_SCORE`. */
+const WHOLE_BRAND_EXPONENT = 3;
 /** For a brand such as "Legacy", which other brands use as a word of their names. */
 const ORDINARY_WORD_BRAND_WEIGHT = 0.5;
 const WHOLE_EXPRESSION_SCORE = 1;
 const PAIR_SCORE = 2;
+/** For both words of a pair on separate lines, as in "BARREL" over "PROOF". */
+const SPLIT_PAIR_WEIGHT = 0.5;
 const PHRASE_WEIGHT = 0.7;
 const BARCODE_SCORE = 20;
 const MISSING_WORD_SCORE = -1.5;
@@ -23,6 +28,8 @@ const MISSING_WORD_SCORE = -1.5;
 const OPTIONAL_WORD_WEIGHT = 0.3;
 const AGREEMENT_SCORE = 1;
 const CONFLICT_SCORE = -3.5;
+/** An age separates siblings more often than a proof or a category does. */
+const AGE_WEIGHT = 2;
 
 // These are log odds against the best product.
 const UNLISTED_RELEASE_SCORE = -2;
@@ -81,7 +88,18 @@ function scoreBrand(
   // A brand such as "99" appears whole by chance.
   if (brandKey.length <= 2) return wordsScore;
   const weight = index.variantWords.has(brandKey) ? ORDINARY_WORD_BRAND_WEIGHT : 1;
-  return wordsScore + weight * WHOLE_BRAND_SCORE * (mean(prominences) ?? 0) ** 3;
+  return wordsScore + weight * WHOLE_BRAND_SCORE * (mean(prominences) ?? 0) ** WHOLE_BRAND_EXPONENT;
+}
+
+function scorePair(evidence: LabelEvidence, pair: string): number {
+  const [first = "", second = ""] = pair.split(" ");
+  const splitProbability =
+    first === second
+      ? 0
+      : Math.min(getProbability(evidence, first), getProbability(evidence, second));
+  return (
+    PAIR_SCORE * Math.max(getProbability(evidence, pair), SPLIT_PAIR_WEIGHT * splitProbability)
+  );
 }
 
 function scoreExpression(evidence: LabelEvidence, product: Product): number {
@@ -91,7 +109,7 @@ function scoreExpression(evidence: LabelEvidence, product: Product): number {
   return (
     scoreWords(evidence, expressionWords) +
     WHOLE_EXPRESSION_SCORE * getExpressionCoverage(evidence, product) +
-    PAIR_SCORE * sum(expressionPairs, (pair) => getProbability(evidence, pair)) +
+    sum(expressionPairs, (pair) => scorePair(evidence, pair)) +
     // The words of an expression are missed together, so each further one counts for less.
     MISSING_WORD_SCORE *
       Math.log2(1 + missingWeight) *
@@ -108,7 +126,7 @@ function scorePhrases(evidence: LabelEvidence, { phrases }: Product): number {
 }
 
 function scoreBarcode(evidence: LabelEvidence, { upcs }: Product): number {
-  return upcs.some((upc) => evidence.words.has(upc)) ? BARCODE_SCORE : 0;
+  return BARCODE_SCORE * (max(upcs, (upc) => getProbability(evidence, upc)) ?? 0);
 }
 
 function scoreCategory(evidence: LabelEvidence, { defaultBottle: { category } }: Product): number {
@@ -127,11 +145,11 @@ function scoreProof(evidence: LabelEvidence, { defaultBottle: { proof } }: Produ
 function scoreAge(evidence: LabelEvidence, { ageYears }: Product): number {
   if (evidence.ageYears === null) {
     if (ageYears === null || evidence.bareNumbers.length === 0) return 0;
-    return evidence.bareNumbers.includes(ageYears) ? 2 * AGREEMENT_SCORE : CONFLICT_SCORE;
+    return evidence.bareNumbers.includes(ageYears) ? AGE_WEIGHT * AGREEMENT_SCORE : CONFLICT_SCORE;
   }
-  if (evidence.ageYears === ageYears) return 2 * AGREEMENT_SCORE;
+  if (evidence.ageYears === ageYears) return AGE_WEIGHT * AGREEMENT_SCORE;
   // Some labels state an age that the product's name leaves out.
-  return ageYears === null ? CONFLICT_SCORE : 2 * CONFLICT_SCORE;
+  return ageYears === null ? CONFLICT_SCORE : AGE_WEIGHT * CONFLICT_SCORE;
 }
 
 /** Negative when the label states an age or proof that the product does not have. */

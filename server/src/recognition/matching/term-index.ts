@@ -9,6 +9,8 @@ const MAX_SIMILAR_TERM_COUNT = 50;
 const BOILERPLATE_FREQUENCY = 50;
 const FLAGSHIP_FREQUENCY = 3;
 const UNBUNDLED_FREQUENCY = 0.1;
+/** Small, so that frequency decides only between terms of similar spelling. */
+const FREQUENCY_EXPONENT = 0.2;
 
 /** A word, or adjacent words, that a label can print. */
 interface Term {
@@ -76,7 +78,7 @@ export function findSimilarTerms(index: TermIndex, words: string[]): Term[] {
   }
   const candidates = Array.from(sharedCounts, ([term, sharedCount]) => ({
     term,
-    similarity: (sharedCount / term.text.length) * term.frequency ** 0.2,
+    similarity: (sharedCount / term.text.length) * term.frequency ** FREQUENCY_EXPONENT,
   }));
   return candidates
     .sort((first, second) => second.similarity - first.similarity)

@@ -7,8 +7,8 @@ const CROP_HEIGHT_PIXELS = 48;
 export const FRAME_WIDTH_PIXELS = 8;
 const MIN_FRAME_COUNT = 4;
 const MAX_FRAME_COUNT = 160;
-
 const MAX_SAMPLES_PER_SIDE = 3;
+const MAX_SAMPLE_SPACING_PIXELS = 1.5;
 
 export function getFrameCount({ length, height }: TextRegion): number {
   const width = (CROP_HEIGHT_PIXELS * length) / height;
@@ -48,16 +48,19 @@ export function cropLine(image: RgbImage, region: TextRegion): ModelInput {
   const width = getFrameCount(region) * FRAME_WIDTH_PIXELS;
   const height = CROP_HEIGHT_PIXELS;
   // Large text is averaged over several samples, because skipping pixels breaks thin strokes.
-  const samplesPerSide = Math.min(MAX_SAMPLES_PER_SIDE, Math.ceil(region.height / height / 1.5));
+  const samplesPerSide = Math.min(
+    MAX_SAMPLES_PER_SIDE,
+    Math.ceil(region.height / height / MAX_SAMPLE_SPACING_PIXELS),
+  );
   const sampleWeight = 2 / 255 / samplesPerSide ** 2;
   const [cos, sin] = [Math.cos(region.angle), Math.sin(region.angle)];
   const planes = new Float32Array(3 * width * height);
 
   for (let column = 0; column < width * samplesPerSide; column++) {
     const distance = ((column + 0.5) / (width * samplesPerSide) - 0.5) * region.length;
-    const sag = region.curvature * distance ** 2;
-    const centerX = region.x + distance * cos - sag * sin;
-    const centerY = region.y + distance * sin + sag * cos;
+    const curveOffset = region.curvature * distance ** 2;
+    const centerX = region.x + distance * cos - curveOffset * sin;
+    const centerY = region.y + distance * sin + curveOffset * cos;
     const tangent = region.angle + Math.atan(2 * region.curvature * distance);
     const [downX, downY] = [-Math.sin(tangent), Math.cos(tangent)];
     for (let row = 0; row < height * samplesPerSide; row++) {

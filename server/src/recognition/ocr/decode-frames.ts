@@ -18,6 +18,14 @@ interface Alphabet {
   classes: { classIndex: number; character: string; symbolIndex: number }[];
 }
 
+/** Ranks readings of the same text. Cubing makes a certain reading outrank a longer, garbled one. */
+export function scoreReading({
+  text,
+  confidence,
+}: Pick<DecodedText, "text" | "confidence">): number {
+  return text.length * confidence ** 3;
+}
+
 /** Class 0 is the CTC blank, then come the dictionary's lines, then the space. */
 export function parseAlphabet(dictionary: string): Alphabet {
   const characters = ["", ...dictionary.replace(/\n$/, "").split("\n"), " "];
@@ -53,7 +61,12 @@ export function decodeFrames(output: Float32Array, { classCount, classes }: Alph
     const isLeadingSpace = text === "" && bestCharacter === " ";
     if (bestCharacter !== "" && bestCharacter !== previousCharacter && !isLeadingSpace) {
       text += bestCharacter;
-      probabilitySum += bestProbability;
+      // Doubt between "s" and "S" does not make the letter less certain.
+      const symbolIndex = SYMBOLS.indexOf(bestCharacter.toLowerCase());
+      probabilitySum +=
+        symbolIndex > 0
+          ? (symbolProbabilities[frame * SYMBOLS.length + symbolIndex] ?? 0)
+          : bestProbability;
       characterFrames.push(frame);
     }
     previousCharacter = bestCharacter;

@@ -14,7 +14,7 @@ const UNCLIP_RATIO = 1.9;
 const END_GROWTH_RATIO = 1.5;
 
 /** Removes the component that holds `startIndex` from `mask` and returns its pixel indexes. */
-function takeComponent(mask: Uint8Array, width: number, startIndex: number): number[] {
+function extractComponent(mask: Uint8Array, width: number, startIndex: number): number[] {
   const indexes = [startIndex];
   mask[startIndex] = 0;
   const visitPixel = (index: number): void => {
@@ -80,7 +80,7 @@ export function findTextRegions(probabilities: Float32Array, width: number): Tex
   }
   const regions: TextRegion[] = [];
   for (let start = mask.indexOf(1); start >= 0; start = mask.indexOf(1, start)) {
-    const indexes = takeComponent(mask, width, start);
+    const indexes = extractComponent(mask, width, start);
     const probability = mean(indexes, (index) => probabilities[index]) ?? 0;
     if (indexes.length < MIN_PIXEL_COUNT || probability < MIN_REGION_PROBABILITY) continue;
     const pixels = indexes.map((index) => ({

@@ -15,6 +15,7 @@ function createHardSwish(input: string, output: string): onnx.INodeProto[] {
   ];
 }
 
+/** A batch normalization with mean 0 and variance 1 computes x * scale + shift in one operator. */
 function createScaleAndShift(
   input: string,
   output: string,
@@ -45,7 +46,8 @@ function simplifyNodes(nodes: onnx.NodeProto[]): onnx.INodeProto[] {
     const bytes = tensorsByName.get(name)?.rawData;
     return bytes?.length === 4 ? Buffer.from(bytes).readFloatLE() : null;
   };
-  const takeOutput = (nodeCount: number): string =>
+  /** Removes the next `nodeCount` nodes and returns the name of their output. */
+  const consumeNodes = (nodeCount: number): string =>
     pendingNodes.splice(0, nodeCount).at(-1)?.output[0] ?? "";
 
   const simplifiedNodes: onnx.INodeProto[] = [];
@@ -60,14 +62,14 @@ function simplifyNodes(nodes: onnx.NodeProto[]): onnx.INodeProto[] {
     if (node.opType === "Conv") channelCount = Number(tensorsByName.get(secondInput)?.dims?.[0]);
 
     if (operators === HARD_SWISH_OPERATORS) {
-      simplifiedNodes.push(...createHardSwish(firstInput, takeOutput(4)));
+      simplifiedNodes.push(...createHardSwish(firstInput, consumeNodes(4)));
     } else if (
       operators.startsWith(SCALE_AND_SHIFT_OPERATORS) &&
       scale !== null &&
       shift !== null
     ) {
       const parameters = { scale, shift, channelCount };
-      simplifiedNodes.push(...createScaleAndShift(secondInput, takeOutput(2), parameters));
+      simplifiedNodes.push(...createScaleAndShift(secondInput, consumeNodes(2), parameters));
     } else {
       simplifiedNodes.push(...pendingNodes.splice(0, 1));
     }

@@ -6,9 +6,11 @@ import { parsePrices } from "./parse-price";
 
 const MIN_PRICE_CONFIDENCE = 0.75;
 const MIN_CONFIDENCE_WITHOUT_POINT = 0.86;
-// A tag's extent around its largest price, in heights of that price.
+// A tag's dimensions, in heights of its largest price.
 const TAG_EXTENT_ABOVE = 2.2;
 const TAG_EXTENT_BELOW = 1.5;
+const MAX_TAG_TEXT_HEIGHT = 1.5;
+const MAX_CAPTION_OFFSET = 1.2;
 /** A price this much taller than the tag's others is the one that the shopper pays. */
 const DOMINANT_HEIGHT_RATIO = 1.25;
 const UNIT_CAPTION_PATTERN = /^(unit ?price|per ?(oz|ounce|lit|qt|quart)\w*)$/i;
@@ -42,14 +44,14 @@ function isOnTag(priceLine: MatchedLine, line: MatchedLine): boolean {
     Math.abs(x) < (priceLine.length + line.length) / 2 &&
     y > -TAG_EXTENT_ABOVE * priceLine.height &&
     y < TAG_EXTENT_BELOW * priceLine.height &&
-    line.height < 1.5 * priceLine.height
+    line.height < MAX_TAG_TEXT_HEIGHT * priceLine.height
   );
 }
 
 function isUnitPriceCaption(caption: MatchedLine, priceLine: MatchedLine): boolean {
   if (!UNIT_CAPTION_PATTERN.test(caption.text)) return false;
   const { x, y } = toRegionCoordinates(priceLine, caption);
-  return Math.abs(x) < priceLine.length / 2 && Math.abs(y) < 1.2 * priceLine.height;
+  return Math.abs(x) < priceLine.length / 2 && Math.abs(y) < MAX_CAPTION_OFFSET * priceLine.height;
 }
 
 /** Joins whole dollars with the smaller cents that were detected as a line of their own. */

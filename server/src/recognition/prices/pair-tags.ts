@@ -12,9 +12,9 @@ function getTagDistance(label: Box, { priceLine }: PriceTag): number {
   const width = Math.max(label.right - label.left, priceLine.length);
   const offsetX = Math.abs(priceLine.x - (label.left + label.right) / 2);
   const offsetY = priceLine.y - (label.top + label.bottom) / 2;
-  const isInReach =
+  const isInRange =
     offsetX <= MAX_OFFSET_SIDEWAYS * width && offsetY > 0 && offsetY <= MAX_OFFSET_BELOW * width;
-  return isInReach ? Math.hypot(SIDEWAYS_WEIGHT * offsetX, offsetY) : Infinity;
+  return isInRange ? Math.hypot(SIDEWAYS_WEIGHT * offsetX, offsetY) : Infinity;
 }
 
 export function findNearestTag<Tag extends PriceTag>(label: Box, tags: Tag[]): Tag | null {
@@ -35,8 +35,9 @@ export function pairTags<Label extends { box: Box }, Tag extends PriceTag>(
       tags.filter((candidate) => canPair(label, candidate)),
     );
     if (!tag) continue;
-    const rivals = labels.filter((rival) => canPair(rival, tag));
-    if (least(rivals, ({ box }) => getTagDistance(box, tag)) === label) tagsByLabel.set(label, tag);
+    const pairableLabels = labels.filter((candidate) => canPair(candidate, tag));
+    const nearestLabel = least(pairableLabels, ({ box }) => getTagDistance(box, tag));
+    if (nearestLabel === label) tagsByLabel.set(label, tag);
   }
   return tagsByLabel;
 }
