@@ -21,6 +21,12 @@ export async function startWorker(
   context: Context,
   recognizer: LabelRecognizer,
 ): Promise<() => Promise<void>> {
+  // graphile-worker does not await the query that records a job's result, so a database outage
+  // would end the process. That job stays locked until release-stalled-jobs runs.
+  const logRejection = (error: unknown): void =>
+    context.logger.error({ error }, "unhandled rejection");
+  process.on("unhandledRejection", logRejection);
+
   const options = createRunnerOptions(context);
   // Recognition uses a whole core. It has its own runner, so that alerts do not queue behind it.
   const runners = [
@@ -39,5 +45,6 @@ export async function startWorker(
   ];
   return async () => {
     await Promise.all(runners.map((runner) => runner.stop()));
+    process.off("unhandledRejection", logRejection);
   };
 }
