@@ -74,6 +74,28 @@ test("prefers a bundled product to an imported one with the same words", () => {
   expect(matchTexts(["BULLEIT", "RYE WHISKEY"], index).names[0]).toBe("Bulleit Rye");
 });
 
+test("is not confident of an imported product whose name shortens a bundled one", () => {
+  const index = buildCatalogIndex([
+    createBottle("Balvenie", "Caribbean Rum Cask Finish Edition", { category: "scotch" }),
+    createBottle("Balvenie", "Caribbean", { category: "scotch", isBundled: false }),
+  ]);
+  const texts = ["BALVENIE", "CARIBBEAN", "SINGLE MALT SCOTCH WHISKY", "PRODUCT OF SCOTLAND"];
+
+  expect(matchTexts(texts, index).confidence).toBeLessThan(0.6);
+});
+
+test("stays confident of a label with a word that only imported names share", () => {
+  const index = buildCatalogIndex([
+    ...TEST_BOTTLES,
+    createBottle("Marshland", "Handcrafted", { isBundled: false }),
+    createBottle("Copper Heron", "Handcrafted", { isBundled: false }),
+  ]);
+
+  expect(matchTexts(["Maker's Mark", "HANDCRAFTED", "BOURBON"], index).confidence).toBeGreaterThan(
+    0.6,
+  );
+});
+
 test("offers three siblings, the flagship first, when only the brand is legible", () => {
   const { names } = matchTexts(["WELLER"]);
 

@@ -21,7 +21,7 @@ export interface CatalogIndex {
   rarityByWord: Map<string, number>;
   /** Products by their barcodes, their brand's words and their other rare words. */
   productsByKeyword: Map<string, Product[]>;
-  productsByBrand: Map<string, Product[]>;
+  bundledProductsByBrand: Map<string, Product[]>;
   /** Words with which several brands mark a variant, such as "madeira" or "peach". */
   variantWords: Set<string>;
   hasBarcodes: boolean;
@@ -32,7 +32,10 @@ function countBrands(products: Product[]): number {
 }
 
 function isVariantWord(word: string, products: Product[]): boolean {
-  const variants = products.filter(({ expressionWords }) => expressionWords.includes(word));
+  // Imported names also hold origins and packaging, which labels print on every variant.
+  const variants = products.filter(
+    ({ isBundled, expressionWords }) => isBundled && expressionWords.includes(word),
+  );
   return /^[a-z]{4}/.test(word) && !BOILERPLATE_WORDS.has(word) && countBrands(variants) > 1;
 }
 
@@ -76,7 +79,7 @@ export function buildCatalogIndex(bottles: CatalogBottle[]): CatalogIndex {
         wordProducts.filter((product) => isKeyword(word, product)),
       ]),
     ),
-    productsByBrand: group(
+    bundledProductsByBrand: group(
       products.filter((product) => product.isBundled),
       (product) => product.brandKey,
     ),

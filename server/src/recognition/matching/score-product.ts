@@ -37,6 +37,7 @@ const UNEXPLAINED_WORD_WEIGHT = 0.75;
 const MAX_UNEXPLAINED_WORD_COUNT = 3;
 const READ_EXPRESSION_SCORE = -1;
 const UNREAD_EXPRESSION_SCORE = 4;
+const SHORTENED_NAME_SCORE = 3;
 
 function getProbability(evidence: LabelEvidence, word: string): number {
   return evidence.words.get(word)?.probability ?? 0;
@@ -65,7 +66,7 @@ export function getExpressionCoverage(evidence: LabelEvidence, product: Product)
 }
 
 function scorePrior(index: CatalogIndex, product: Product): number {
-  const brandSize = index.productsByBrand.get(product.brandKey)?.length ?? 1;
+  const brandSize = index.bundledProductsByBrand.get(product.brandKey)?.length ?? 1;
   return (
     BASE_SCORE +
     BRAND_SIZE_WEIGHT * Math.log(brandSize) +
@@ -175,11 +176,20 @@ export function scoreProduct(
 
 /** The phrases that no sibling prints, which identify the product as its expression does. */
 function listOwnPhrases(index: CatalogIndex, product: Product): string[][] {
-  const siblings = index.productsByBrand.get(product.brandKey) ?? [];
+  const siblings = index.bundledProductsByBrand.get(product.brandKey) ?? [];
   const isOwnWord = (word: string): boolean =>
     !BOILERPLATE_WORDS.has(word) &&
     siblings.every((sibling) => sibling === product || !sibling.allWords.includes(word));
   return product.phrases.map((words) => words.filter(isOwnWord));
+}
+
+/** Price lists drop words, so such an imported product is often a duplicate of a bundled one. */
+function isShortenedName(index: CatalogIndex, product: Product): boolean {
+  if (product.isBundled) return false;
+  const siblings = index.bundledProductsByBrand.get(product.brandKey) ?? [];
+  return siblings.some((sibling) =>
+    product.expressionWords.every((word) => sibling.allWords.includes(word)),
+  );
 }
 
 /** The log odds that the label is not `product` but a sibling that the catalog lacks. */
@@ -200,6 +210,7 @@ export function scoreUnlistedRelease(
     : 0;
   return (
     UNLISTED_RELEASE_SCORE +
+    (isShortenedName(index, product) ? SHORTENED_NAME_SCORE : 0) +
     UNEXPLAINED_WORD_WEIGHT * sum(sort(unexplainedScores).slice(-MAX_UNEXPLAINED_WORD_COUNT)) +
     READ_EXPRESSION_SCORE * getExpressionCoverage(evidence, product) +
     UNREAD_EXPRESSION_SCORE * unreadShare -
